@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ["babel-preset-expo"],
+  // Jest runs CommonJS, where the screens' lazy imports must become requires.
+  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
+};
