@@ -1,0 +1,13 @@
+// Metro turns each of these files into an asset id.
+declare module "*.ttf" {
+  const asset: number;
+  export default asset;
+}
+declare module "*.png" {
+  const asset: number;
+  export default asset;
+}
+declare module "*.db" {
+  const asset: number;
+  export default asset;
+}

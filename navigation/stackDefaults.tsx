@@ -1,0 +1,45 @@
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import type { PropsWithChildren, ReactElement } from "react";
+import { Platform } from "react-native";
+import IconAction from "../components/common/IconAction";
+import { FONT } from "../styles/theme";
+import ScreenFrame from "./ScreenFrame";
+import SettingsButton from "./SettingsButton";
+
+const screenOptions = ({
+  navigation,
+}: {
+  navigation: { goBack: () => void };
+}): NativeStackNavigationOptions => ({
+  headerTitleStyle: { fontFamily: FONT.bold, fontSize: 20 },
+  headerBackButtonDisplayMode: "minimal",
+  // The long-press menu on iOS would skip the question about unsaved changes.
+  headerBackButtonMenuEnabled: false,
+  // The browser's stock back arrow is too small for a thumb.
+  ...(Platform.OS === "web" && {
+    headerLeft: ({ canGoBack }) =>
+      canGoBack && (
+        <IconAction
+          icon="arrow-left"
+          label="Back"
+          onPress={navigation.goBack}
+        />
+      ),
+  }),
+});
+
+/** What every native stack shares. */
+const STACK_DEFAULTS = {
+  screenOptions,
+  screenLayout: ({ children }: PropsWithChildren): ReactElement => (
+    <ScreenFrame>{children}</ScreenFrame>
+  ),
+};
+
+/** The header of a tab's first screen. */
+const tabHome = (title: string): NativeStackNavigationOptions => ({
+  title,
+  headerRight: () => <SettingsButton />,
+});
+
+export { STACK_DEFAULTS, tabHome };

@@ -1,0 +1,30 @@
+// Draws the app's PNGs from their SVG sources: npm run build:art
+import { chromium } from "@playwright/test";
+import { readFileSync } from "node:fs";
+import { APP_ICONS } from "./art/appIcons";
+import { CHROMIUM_OPTIONS } from "./chromium";
+
+const BOLD_FONT = readFileSync(
+  require.resolve("@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf"),
+  "base64",
+);
+
+const drawArt = async (): Promise<void> => {
+  const browser = await chromium.launch(CHROMIUM_OPTIONS);
+  const page = await browser.newPage();
+  await page.setContent(
+    `<style>@font-face{font-family:Roboto_700Bold;src:url(data:font/ttf;base64,${BOLD_FONT})} body{margin:0} svg{display:block;width:100vw;height:100vh}</style>`,
+  );
+  await page.evaluate("document.fonts.load('16px Roboto_700Bold')");
+  for (const { file, pixels, svg } of APP_ICONS) {
+    await page.setViewportSize({ width: pixels, height: pixels });
+    await page.evaluate(
+      (markup) => void (document.body.innerHTML = markup),
+      svg,
+    );
+    await page.screenshot({ path: file, omitBackground: true });
+  }
+  await browser.close();
+};
+
+void drawArt();

@@ -1,0 +1,28 @@
+// Runs the app's own functions from a terminal and prints one line of JSON per request.
+import { createInterface } from "node:readline";
+import { explain } from "../utils/text/explain";
+import { inspectBindings } from "./inspect/bindings";
+import type { Topic } from "./inspect/topic";
+
+const TOPICS: Record<string, Topic> = {
+  bindings: inspectBindings,
+};
+
+const inspect = async ([name, ...args]: string[]): Promise<void> => {
+  if (!Object.hasOwn(TOPICS, name))
+    throw new Error(
+      `Usage: npm run -s inspect -- ${Object.keys(TOPICS).join("|")} …`,
+    );
+  const lines = (): AsyncIterable<string> =>
+    createInterface({ input: process.stdin, crlfDelay: Infinity });
+  for await (const answer of TOPICS[name](args, lines))
+    console.log(JSON.stringify(answer));
+};
+
+// A closed pipe, as after `| head`, is no failure.
+process.stdout.on("error", () => process.exit());
+
+inspect(process.argv.slice(2)).catch((error) => {
+  console.error(explain(error));
+  process.exitCode = 2;
+});

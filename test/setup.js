@@ -1,0 +1,55 @@
+// Replaces the native edge, and nothing above it. The fakes that tests steer are in ./fakes.
+const path = require("path");
+
+const sqliteFolder = path.dirname(require.resolve("expo-sqlite"));
+jest.doMock(path.join(sqliteFolder, "ExpoSQLite.js"), () =>
+  require("./fakes/sqlite"),
+);
+// Otherwise each open tries to reach a development server, and Jest hangs.
+jest.doMock(path.join(sqliteFolder, "SQLiteDevToolsClient.js"), () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+
+require("react-native-gesture-handler/jestSetup");
+require("@shopify/flash-list/jestSetup");
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+// Gesture Handler asks Worklets for a UI runtime, which Jest does not have.
+jest.mock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  getUIRuntimeHolder: () => ({}),
+}));
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true, null],
+}));
+jest.mock("expo-speech-recognition", () => ({
+  ExpoSpeechRecognitionModule: require("./fakes/speech").recogniser,
+}));
+jest.mock("../utils/device/systemModule", () => require("./fakes/system"));
+
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 20000 });
+
+// Queries settle between a test's steps, outside the act() that React expects.
+require("@tanstack/react-query").notifyManager.setNotifyFunction((notify) => {
+  if (globalThis.IS_REACT_ACT_ENVIRONMENT) require("react").act(() => notify());
+  else notify();
+});
+// Its cache clean-up timers run for minutes, and must not keep Jest alive.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(() => require("./fakes/device").freshInstall());

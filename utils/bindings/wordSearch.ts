@@ -1,0 +1,178 @@
+import type { SearchIndex } from "./searchIndex";
+import { findSlips, findTerms, type TermMatch } from "./termLookup";
+import { vocabulary } from "./vocabulary";
+import { splitWords, stem } from "./words";
+
+/** One word of the search, with every term that accounts for it. */
+interface Slot {
+  word: string;
+  need: "required" | "direction" | "optional" | "filler";
+  matches: TermMatch[];
+}
+
+interface WordMatches {
+  /** Each matching row, and its score at the same place. */
+  rows: number[];
+  scores: Float32Array;
+  slots: Slot[];
+}
+
+const LONGEST_JOIN = 4;
+const PHRASE_BONUS = 1.2;
+const OPTIONAL_SHARE = 0.6;
+
+const needOf = (word: string): Slot["need"] => {
+  const { filler, optional, directions } = vocabulary();
+  if (filler.has(word)) return "filler";
+  if (directions.has(word)) return "direction";
+  return optional.has(stem(word)) ? "optional" : "required";
+};
+
+const readSlots = (index: SearchIndex, folded: string): Slot[] => {
+  const { soundAlikes, letters } = vocabulary();
+  const typed = splitWords(folded).map(({ text }) => text);
+  const slots = typed.map((text, at): Slot => {
+    const word = soundAlikes.get(text) ?? text;
+    const need = needOf(word);
+    const asPrefix =
+      at === typed.length - 1 || (word.length > 1 && need === "required");
+    const matches =
+      need === "filler" && !asPrefix ? [] : findTerms(index, word, asPrefix);
+    return {
+      word,
+      need,
+      matches:
+        word === text
+          ? matches
+          : [...matches, ...findTerms(index, text, asPrefix)],
+    };
+  });
+
+  // Neighbours may be one term: "auto pilot", "A T C", "time acceleration".
+  slots.forEach(({ word }, first) => {
+    let joined = word;
+    let spelt = letters.get(word) ?? word;
+    for (
+      let last = first + 1;
+      last < slots.length && last < first + LONGEST_JOIN;
+      last++
+    ) {
+      joined += slots[last].word;
+      spelt += letters.get(slots[last].word) ?? slots[last].word;
+      const unfinished =
+        last === slots.length - 1 &&
+        word.length > 1 &&
+        slots[first].need !== "filler";
+      const matches = findTerms(index, joined, unfinished);
+      if (spelt !== joined && spelt.length > 2)
+        matches.push(...findTerms(index, spelt, false));
+      for (const { term, quality } of matches) {
+        for (let at = first; at <= last; at++)
+          slots[at].matches.push({ term, quality: quality * PHRASE_BONUS });
+        // Two weak words can make a strong one: "push back".
+        if (
+          term.shortestPrefix === 1 &&
+          quality === 1 &&
+          slots[first].need === "optional"
+        )
+          slots[first].need = "required";
+      }
+    }
+  });
+
+  // With nothing else to go on, "show" or "left" is what the pilot is looking for.
+  if (!slots.some(({ need }) => need === "required")) {
+    const meant = slots.filter(({ need }) => need !== "filler");
+    for (const slot of meant.length > 0 ? meant : slots) slot.need = "required";
+  }
+  return slots;
+};
+
+/** The rows that account for every needed word. */
+const scoreRows = (
+  rowCount: number,
+  slots: Slot[],
+  isNeeded: (slot: Slot) => boolean,
+): WordMatches => {
+  const scores = new Float32Array(rowCount);
+  const needed = slots.filter(isNeeded);
+  if (needed.some(({ matches }) => matches.length === 0))
+    return { rows: [], scores, slots };
+
+  let rows: number[] | null = null;
+  for (const slot of [
+    ...needed,
+    ...slots.filter((other) => !isNeeded(other) && other.need !== "filler"),
+  ]) {
+    const best = new Float32Array(rowCount);
+    const found: number[] = [];
+    for (const { term, quality } of slot.matches) {
+      const { rows: termRows, weights } = term;
+      for (let at = 0; at < termRows.length; at++) {
+        const row = termRows[at];
+        const score = quality * weights[at];
+        if (best[row] === 0) found.push(row);
+        if (score > best[row]) best[row] = score;
+      }
+    }
+    const share = isNeeded(slot) ? 1 : OPTIONAL_SHARE;
+    if (rows === null) rows = found;
+    else if (share === 1) rows = rows.filter((row) => best[row] > 0);
+    for (let at = 0; at < rows.length; at++)
+      scores[rows[at]] += share * best[rows[at]];
+  }
+  return { rows: rows ?? [], scores, slots };
+};
+
+const isRequired = ({ need }: Slot): boolean => need === "required";
+const isRequiredOrDirection = ({ need }: Slot): boolean =>
+  need === "required" || need === "direction";
+
+/** A closing remark ("flaps down for landing"), or a filler word that is half typed ("gear down ple"). */
+const ignorableTail = (slots: Slot[]): Slot[] => {
+  const { asides, filler, optional } = vocabulary();
+  const subject = slots.findIndex(isRequired);
+  const aside = slots.findIndex(
+    ({ word }, at) => at > subject && asides.has(word),
+  );
+  if (aside >= 0) return slots.slice(aside);
+  const last = slots[slots.length - 1];
+  return ["the", ...filler, ...optional].some((word) =>
+    word.startsWith(last.word),
+  )
+    ? [last]
+    : [];
+};
+
+/** Matches the words of a search. Each looser reading is tried only when the stricter ones find nothing. */
+const matchWords = (
+  index: SearchIndex,
+  folded: string,
+  allowSlips: boolean,
+): WordMatches => {
+  const slots = readSlots(index, folded);
+  const attempt = (): WordMatches => {
+    const strict = scoreRows(index.texts.length, slots, isRequiredOrDirection);
+    const canRelax =
+      strict.rows.length === 0 &&
+      slots.some(({ need }) => need === "direction");
+    return canRelax ? scoreRows(index.texts.length, slots, isRequired) : strict;
+  };
+
+  let result = attempt();
+  if (result.rows.length > 0 || !allowSlips) return result;
+
+  const required = slots.filter(isRequired);
+  for (const slot of required)
+    slot.matches.push(...findSlips(index, slot.word));
+  result = attempt();
+
+  if (result.rows.length > 0 || required.length < 2) return result;
+
+  const tail = ignorableTail(slots);
+  for (const slot of tail) slot.need = "filler";
+  return tail.length > 0 ? attempt() : result;
+};
+
+export { matchWords };
+export type { Slot };
