@@ -3,6 +3,7 @@ import { chromium } from "@playwright/test";
 import { readFileSync } from "node:fs";
 import { APP_ICONS } from "./art/appIcons";
 import { CHROMIUM_OPTIONS } from "./chromium";
+import { runCommand } from "./runCommand";
 
 const BOLD_FONT = readFileSync(
   require.resolve("@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf"),
@@ -27,4 +28,4 @@ const drawArt = async (): Promise<void> => {
   await browser.close();
 };
 
-void drawArt();
+runCommand(drawArt);

@@ -1,11 +1,13 @@
 // Runs the app's own functions from a terminal and prints one line of JSON per request.
 import { createInterface } from "node:readline";
-import { explain } from "../utils/text/explain";
+import { AIRPORT_TOPICS } from "./inspect/airports";
 import { inspectBindings } from "./inspect/bindings";
 import type { Topic } from "./inspect/topic";
+import { runCommand } from "./runCommand";
 
 const TOPICS: Record<string, Topic> = {
   bindings: inspectBindings,
+  ...AIRPORT_TOPICS,
 };
 
 const inspect = async ([name, ...args]: string[]): Promise<void> => {
@@ -22,7 +24,4 @@ const inspect = async ([name, ...args]: string[]): Promise<void> => {
 // A closed pipe, as after `| head`, is no failure.
 process.stdout.on("error", () => process.exit());
 
-inspect(process.argv.slice(2)).catch((error) => {
-  console.error(explain(error));
-  process.exitCode = 2;
-});
+runCommand(inspect);

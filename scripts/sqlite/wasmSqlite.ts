@@ -118,9 +118,10 @@ const putWasmFile = async (name: string, bytes: Uint8Array): Promise<void> => {
   });
 };
 
-const getWasmFile = async (name: string): Promise<Uint8Array | null> => {
+const getWasmFile = async (name: string): Promise<Uint8Array> => {
   const file = (await engine()).files.get(name);
-  return file ? new Uint8Array(file.data.slice(0, file.size)) : null;
+  if (!file) throw new Error(`No file is named ${name}`);
+  return new Uint8Array(file.data.slice(0, file.size));
 };
 
 const wasmFiles = async (): Promise<

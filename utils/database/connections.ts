@@ -1,6 +1,11 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import {
+  deleteDatabaseAsync,
+  importDatabaseFromAssetAsync,
+  openDatabaseAsync,
+} from "expo-sqlite";
 import { explain } from "../text/explain";
 import { claimStorage } from "../device/storageClaim";
+import type { DatabaseFiles } from "./airportFile";
 import { prepareUserDatabase, type UserDatabase } from "./userDatabase";
 
 const USER_DATABASE = "copilot.db";
@@ -17,4 +22,12 @@ const openUserDatabase = async (): Promise<UserDatabase> => {
   }
 };
 
-export { openUserDatabase };
+/** The folder of database files, as the bundled airports need it. */
+const databaseFiles: DatabaseFiles = {
+  open: (name) => openDatabaseAsync(name, { useNewConnection: true }),
+  copyIn: (name, assetId) =>
+    importDatabaseFromAssetAsync(name, { assetId, forceOverwrite: true }),
+  remove: (name) => deleteDatabaseAsync(name),
+};
+
+export { databaseFiles, openUserDatabase };

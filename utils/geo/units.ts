@@ -1,0 +1,4 @@
+const METRES_PER_NM = 1852;
+const METRES_PER_FOOT = 0.3048;
+
+export { METRES_PER_FOOT, METRES_PER_NM };
