@@ -22,6 +22,10 @@ const phone = (platform) => {
   delete preset.passWithNoTests;
   return {
     ...preset,
+    transform: {
+      ...preset.transform,
+      "\\.db$": require.resolve("jest-expo/src/preset/assetFileTransformer.js"),
+    },
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-reanimated/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/setup.js"],

@@ -42,4 +42,15 @@ const tabHome = (title: string): NativeStackNavigationOptions => ({
   headerRight: () => <SettingsButton />,
 });
 
-export { STACK_DEFAULTS, tabHome };
+/** A header whose title is one of the route's parameters. */
+const titleFrom =
+  (name: string) =>
+  ({
+    route,
+  }: {
+    route: { params?: object };
+  }): NativeStackNavigationOptions => ({
+    title: String(Reflect.get(route.params ?? {}, name)),
+  });
+
+export { STACK_DEFAULTS, tabHome, titleFrom };

@@ -3,14 +3,35 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { lazy } from "react";
 import Glyph, { type GlyphName } from "../components/common/Glyph";
 import BindingsScreen from "../screens/Bindings/BindingsScreen";
-import { STACK_DEFAULTS, tabHome } from "./stackDefaults";
+import palettes from "../styles/palette.json";
+import { STACK_DEFAULTS, tabHome, titleFrom } from "./stackDefaults";
 
 const BindingsStack = createNativeStackNavigator({
   ...STACK_DEFAULTS,
   screens: {
     Bindings: { screen: BindingsScreen, options: tabHome("Bindings") },
+  },
+});
+
+// Each of the other screens loads on first use, so none of them delays the bindings.
+const MapStack = createNativeStackNavigator({
+  ...STACK_DEFAULTS,
+  screens: {
+    Map: {
+      screen: lazy(() => import("../screens/Map/MapScreen")),
+      options: tabHome("Map"),
+    },
+    FindAirport: {
+      screen: lazy(() => import("../screens/Map/FindAirportScreen")),
+      options: { title: "Find airport" },
+    },
+    Airport: {
+      screen: lazy(() => import("../screens/Map/AirportScreen")),
+      options: titleFrom("icao"),
+    },
   },
 });
 
@@ -21,12 +42,18 @@ const tab = (title: string, icon: GlyphName): BottomTabNavigationOptions => ({
 });
 
 const Tabs = createBottomTabNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: ({ theme }) => ({
+    headerShown: false,
+    tabBarInactiveTintColor: palettes[theme.dark ? "dark" : "light"].muted,
+    tabBarLabelStyle: { fontSize: 11, lineHeight: 14, flexShrink: 0 },
+    tabBarIconStyle: { height: 24 },
+  }),
   screens: {
     BindingsTab: {
       screen: BindingsStack,
       options: tab("Bindings", "keyboard-outline"),
     },
+    MapTab: { screen: MapStack, options: tab("Map", "map-outline") },
   },
 });
 

@@ -35,6 +35,25 @@ jest.mock("expo-font", () => ({
 jest.mock("expo-speech-recognition", () => ({
   ExpoSpeechRecognitionModule: require("./fakes/speech").recogniser,
 }));
+jest.mock("expo-location", () => require("./fakes/location").expoLocation);
+jest.mock("react-native-maps", () => require("./fakes/maps"));
+// Only Metro resolves a bitmap's density, and only a browser runs Leaflet.
+jest.mock("../assets/markers", () => ({
+  BITMAPS: new Proxy({}, { get: (_, name) => `bitmap ${String(name)}` }),
+}));
+jest.mock("../components/Map/OutlineMap", () => "OutlineMap");
+jest.mock("../utils/device/mapKey", () => ({
+  hasGoogleMap: () => require("./fakes/maps").googleMap.hasKey,
+}));
+jest.mock("expo-asset", () => ({
+  Asset: {
+    fromModule: () => ({
+      downloadAsync: async () => ({
+        localUri: require("../scripts/airports/bundled").AIRPORTS_FILE,
+      }),
+    }),
+  },
+}));
 jest.mock("../utils/device/systemModule", () => require("./fakes/system"));
 
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 20000 });

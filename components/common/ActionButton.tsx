@@ -28,6 +28,7 @@ const ActionButton = ({
   }[tone];
   return (
     <Touchable
+      aria-label={label}
       {...props}
       style={[
         styles.button,

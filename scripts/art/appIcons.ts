@@ -1,11 +1,10 @@
+import { AIRCRAFT } from "../../styles/map/markerArt";
 import palettes from "../../styles/palette.json";
 import type { Picture } from "./picture";
 
 const { blue, onBlue } = palettes.light;
 
 // An aircraft on a key cap, on a 100-unit square.
-const AIRCRAFT =
-  "M50 26c2 0 3 3 3 6v9l16 10v4l-16-5v8l5 4v3l-8-2-8 2v-3l5-4v-8l-16 5v-4l16-10v-9c0-3 1-6 3-6z";
 const KEY_CAP = `<g fill="${onBlue}"><path d="${AIRCRAFT}"/><path fill-rule="evenodd" d="M31 17h38a14 14 0 0 1 14 14v38a14 14 0 0 1-14 14H31a14 14 0 0 1-14-14V31a14 14 0 0 1 14-14zM31 21a10 10 0 0 0-10 10v31a10 10 0 0 0 10 10h38a10 10 0 0 0 10-10V31a10 10 0 0 0-10-10z"/></g>`;
 
 const square = (file: string, pixels: number, content: string): Picture => ({

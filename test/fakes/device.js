@@ -2,6 +2,8 @@ const AsyncStorage = require("@react-native-async-storage/async-storage");
 const { AppState, Dimensions, Platform } = require("react-native");
 const { wasmFiles } = require("../../scripts/sqlite/wasmSqlite");
 const { createEmitter } = require("./emitter");
+const { location } = require("./location");
+const { googleMap } = require("./maps");
 const { recogniser } = require("./speech");
 const { statements } = require("./sqlite");
 
@@ -30,6 +32,8 @@ const freshInstall = async () => {
   setWindow(390, 844);
   statements.before = null;
   recogniser.reset();
+  location.reset();
+  googleMap.hasKey = true;
   (await wasmFiles()).clear();
   await AsyncStorage.clear();
 };

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { isHit, readSearches } from "../../test/searches/score";
 import { bindingsFor, DEFAULT_BINDINGS, mergeBindings } from "./catalogue";
 import { recordFor } from "./editing";

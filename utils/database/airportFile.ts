@@ -15,7 +15,7 @@ interface BundledAirports {
 
 /** The seal is the last thing in the file, so a copy that was cut short anywhere cannot show it. */
 const openSealed = async (
-  files: DatabaseFiles,
+  files: Pick<DatabaseFiles, "open">,
   name: string,
   hash: string,
 ): Promise<Sql> => {

@@ -91,7 +91,15 @@ const offsetFrom = (
   };
 };
 
-const wholeWorld = ({ width }: Size): Camera => ({
+/** A map's corners as a region. Across 180° the span comes out negative, as in Android's own reports. */
+const regionOf = ({ south, west, north, east }: Box): Region => ({
+  latitude: (south + north) / 2,
+  longitude: (west + east) / 2 + (east < west ? 180 : 0),
+  latitudeDelta: north - south,
+  longitudeDelta: east - west,
+});
+
+const wholeWorld = ({ width }: Pick<Size, "width">): Camera => ({
   lat: 20,
   lon: 0,
   zoom: zoomFor(width),
@@ -128,5 +136,12 @@ const fitCamera = (
   };
 };
 
-export { fitCamera, MAX_ZOOM, normaliseRegion, offsetFrom, wholeWorld };
+export {
+  fitCamera,
+  MAX_ZOOM,
+  normaliseRegion,
+  offsetFrom,
+  regionOf,
+  wholeWorld,
+};
 export type { Camera, Region, Size, Viewport };

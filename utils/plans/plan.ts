@@ -1,0 +1,41 @@
+import { distanceNm, type LatLon } from "../geo/sphere";
+
+type PlanFormat = "kml" | "pln" | "fms";
+
+interface Waypoint extends LatLon {
+  /** Empty for an unnamed point of a KML line. */
+  ident: string;
+  type: string;
+  altitudeFt: number | null;
+}
+
+interface FlightPlan {
+  format: PlanFormat;
+  departure: string | null;
+  destination: string | null;
+  totalNm: number;
+  waypoints: Waypoint[];
+}
+
+const MOST_DRAWN_POINTS = 2000;
+
+/** The sum of the legs. */
+const routeLengthNm = (points: readonly LatLon[]): number =>
+  points.reduce(
+    (total, point, order) =>
+      order === 0 ? 0 : total + distanceNm(points[order - 1], point),
+    0,
+  );
+
+/** The points that the map joins. A long recorded track is thinned evenly, and keeps both ends. */
+const routeLine = (waypoints: readonly LatLon[]): LatLon[] => {
+  const stride = Math.ceil(waypoints.length / MOST_DRAWN_POINTS);
+  return waypoints
+    .filter(
+      (_, order) => order % stride === 0 || order === waypoints.length - 1,
+    )
+    .map(({ lat, lon }) => ({ lat, lon }));
+};
+
+export { routeLengthNm, routeLine };
+export type { FlightPlan, PlanFormat, Waypoint };
