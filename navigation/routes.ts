@@ -1,8 +1,9 @@
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { lazy } from "react";
 import BindingEditorScreen from "../screens/Bindings/BindingEditorScreen";
 import SettingsScreen from "../screens/Settings/SettingsScreen";
-import { STACK_DEFAULTS } from "./stackDefaults";
+import { editorTitle, STACK_DEFAULTS } from "./stackDefaults";
 import { Tabs } from "./tabs";
 
 /** The tabs, and the screens that cover them. */
@@ -16,12 +17,11 @@ const RootStack = createNativeStackNavigator({
     },
     BindingEditor: {
       screen: BindingEditorScreen,
-      options: ({ route }) => ({
-        title:
-          route.params && "binding" in route.params
-            ? "Edit binding"
-            : "New binding",
-      }),
+      options: editorTitle("binding"),
+    },
+    ChecklistEditor: {
+      screen: lazy(() => import("../screens/Checklists/ChecklistEditorScreen")),
+      options: editorTitle("checklist"),
     },
     Settings: { screen: SettingsScreen },
   },

@@ -6,6 +6,10 @@ import { FONT } from "../styles/theme";
 import ScreenFrame from "./ScreenFrame";
 import SettingsButton from "./SettingsButton";
 
+type RouteOptions = (props: {
+  route: { params?: object };
+}) => NativeStackNavigationOptions;
+
 const screenOptions = ({
   navigation,
 }: {
@@ -44,13 +48,16 @@ const tabHome = (title: string): NativeStackNavigationOptions => ({
 
 /** A header whose title is one of the route's parameters. */
 const titleFrom =
-  (name: string) =>
-  ({
-    route,
-  }: {
-    route: { params?: object };
-  }): NativeStackNavigationOptions => ({
+  (name: string): RouteOptions =>
+  ({ route }) => ({
     title: String(Reflect.get(route.params ?? {}, name)),
   });
 
-export { STACK_DEFAULTS, tabHome, titleFrom };
+/** An editor is given what it edits, under this name, unless that is new. */
+const editorTitle =
+  (subject: string): RouteOptions =>
+  ({ route }) => ({
+    title: `${subject in (route.params ?? {}) ? "Edit" : "New"} ${subject}`,
+  });
+
+export { editorTitle, STACK_DEFAULTS, tabHome, titleFrom };

@@ -17,6 +17,20 @@ const BindingsStack = createNativeStackNavigator({
 });
 
 // Each of the other screens loads on first use, so none of them delays the bindings.
+const ChecklistsStack = createNativeStackNavigator({
+  ...STACK_DEFAULTS,
+  screens: {
+    Checklists: {
+      screen: lazy(() => import("../screens/Checklists/ChecklistsScreen")),
+      options: tabHome("Checklists"),
+    },
+    ChecklistRun: {
+      screen: lazy(() => import("../screens/Checklists/ChecklistRunScreen")),
+      options: { title: "Checklist" },
+    },
+  },
+});
+
 const MapStack = createNativeStackNavigator({
   ...STACK_DEFAULTS,
   screens: {
@@ -31,6 +45,16 @@ const MapStack = createNativeStackNavigator({
     Airport: {
       screen: lazy(() => import("../screens/Map/AirportScreen")),
       options: titleFrom("icao"),
+    },
+  },
+});
+
+const WeatherStack = createNativeStackNavigator({
+  ...STACK_DEFAULTS,
+  screens: {
+    Weather: {
+      screen: lazy(() => import("../screens/Weather/WeatherScreen")),
+      options: tabHome("Weather"),
     },
   },
 });
@@ -53,7 +77,15 @@ const Tabs = createBottomTabNavigator({
       screen: BindingsStack,
       options: tab("Bindings", "keyboard-outline"),
     },
+    ChecklistsTab: {
+      screen: ChecklistsStack,
+      options: tab("Checklists", "clipboard-check-outline"),
+    },
     MapTab: { screen: MapStack, options: tab("Map", "map-outline") },
+    WeatherTab: {
+      screen: WeatherStack,
+      options: tab("Weather", "weather-partly-cloudy"),
+    },
   },
 });
 

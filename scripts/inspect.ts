@@ -2,12 +2,14 @@
 import { createInterface } from "node:readline";
 import { AIRPORT_TOPICS } from "./inspect/airports";
 import { inspectBindings } from "./inspect/bindings";
+import { inspectMetar } from "./inspect/metar";
 import type { Topic } from "./inspect/topic";
 import { runCommand } from "./runCommand";
 
 const TOPICS: Record<string, Topic> = {
   bindings: inspectBindings,
   ...AIRPORT_TOPICS,
+  metar: inspectMetar,
 };
 
 const inspect = async ([name, ...args]: string[]): Promise<void> => {

@@ -38,9 +38,14 @@ const goBack = async () => {
   const screens = screen.container.queryAll(
     (node) => node.type === "RNSScreen" && node.props.onDismissed,
   );
-  await fireEvent(screens.at(-1), "dismissed", {
-    nativeEvent: { dismissCount: 1 },
-  });
+  const top = screens.at(-1);
+  await fireEvent(
+    top,
+    top.props.preventNativeDismiss ? "nativeDismissCancelled" : "dismissed",
+    {
+      nativeEvent: { dismissCount: 1 },
+    },
+  );
 };
 
 /** Makes matching statements fail, as on a full disk. Returns a function that mends it. */

@@ -54,6 +54,16 @@ jest.mock("expo-asset", () => ({
     }),
   },
 }));
+jest.mock("expo-haptics", () => ({
+  selectionAsync: jest.fn(async () => undefined),
+}));
+// The real axios, over Node's sockets, to a server that the test starts. The real service is never reachable.
+jest.mock("axios", () =>
+  jest.requireActual("../node_modules/axios/dist/node/axios.cjs"),
+);
+jest.mock("../utils/device/weatherEndpoint", () => ({
+  weatherEndpoint: () => require("./fakes/system").weather,
+}));
 jest.mock("../utils/device/systemModule", () => require("./fakes/system"));
 
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 20000 });
@@ -70,5 +80,12 @@ require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// Animations, list layout and the map's debounce run on real timers, so they always update outside act().
+const printError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes("not wrapped in act"))
+    printError(message, ...details);
+};
 
 beforeEach(() => require("./fakes/device").freshInstall());

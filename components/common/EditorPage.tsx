@@ -13,6 +13,8 @@ import Notice from "./Notice";
 interface EditorPageProps {
   onSave: () => void;
   busy: boolean;
+  /** Save was pressed with errors, which may be scrolled out of sight. */
+  invalid: boolean;
   /** Why the last save did not go through. */
   failure: string | null;
   /** Buttons that share the footer with Save. */
@@ -24,6 +26,7 @@ interface EditorPageProps {
 const EditorPage = ({
   onSave,
   busy,
+  invalid,
   failure,
   actions,
   children,
@@ -31,6 +34,7 @@ const EditorPage = ({
   const layout = useLayoutStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const problem = invalid ? "Check the fields marked in red." : failure;
   return (
     <View style={[layout.page, { paddingBottom: bottom }]}>
       <KeyboardAwareScrollView
@@ -47,7 +51,7 @@ const EditorPage = ({
             setFooterHeight(nativeEvent.layout.height)
           }
         >
-          {failure !== null && <Notice text={failure} />}
+          {problem !== null && <Notice text={problem} />}
           <View style={layout.buttons}>
             {actions}
             <ActionButton

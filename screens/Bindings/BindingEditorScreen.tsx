@@ -115,9 +115,8 @@ const BindingEditorScreen = ({
           </>
         )
       }
-      failure={
-        attempted && errors ? "Check the fields marked in red." : failure
-      }
+      invalid={attempted && errors !== null}
+      failure={failure}
     >
       <Card>
         <Segments

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
@@ -17,6 +16,7 @@ import { useAppTheme } from "../../styles/theme";
 import { type Camera, type Size, wholeWorld } from "../../utils/geo/viewport";
 import { routeLine, type Waypoint } from "../../utils/plans/plan";
 import { explain } from "../../utils/text/explain";
+import { links, useFollow } from "../links";
 import { mapAreaOf } from "./mapArea";
 import {
   type MapParams,
@@ -45,7 +45,7 @@ const AirportMap = ({
 }: AirportMapProps): ReactElement => {
   const styles = useMapStyles();
   const { dark, wide } = useAppTheme();
-  const navigation = useNavigation();
+  const follow = useFollow();
   const { complain } = useFeedback();
   const fromCentre = useSettings().nearbyOrigin === "centre";
   const showPlan = useShowPlan();
@@ -91,12 +91,9 @@ const AirportMap = ({
   const openAirport = useCallback(
     (icao: string) => {
       setChoice(null);
-      navigation.navigate("Tabs", {
-        screen: "MapTab",
-        params: { screen: "Airport", params: { icao } },
-      });
+      follow(links.airport(icao));
     },
-    [navigation],
+    [follow],
   );
   const onTap = useMapTap({
     markers,
@@ -127,12 +124,7 @@ const AirportMap = ({
         />
         <MapControls
           showCentre={fromCentre}
-          onFind={() =>
-            navigation.navigate("Tabs", {
-              screen: "MapTab",
-              params: { screen: "FindAirport" },
-            })
-          }
+          onFind={() => follow(links.findAirport())}
           onClearPlan={
             route.length > 0
               ? () => showPlan(null).catch(complain("Couldn't clear the plan"))

@@ -1,7 +1,4 @@
-import {
-  type StaticScreenProps,
-  useNavigation,
-} from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
@@ -23,7 +20,8 @@ import {
 } from "../../utils/airports/airport";
 import { readAirport } from "../../utils/database/airportQueries";
 import { formatFeet, formatPosition } from "../../utils/geo/format";
-import { ICAO_PATTERN } from "../../utils/settings/settings";
+import { isIcao } from "../../utils/weather/station";
+import { links, useFollow } from "../links";
 
 const AirportScreen = ({
   route: {
@@ -31,32 +29,22 @@ const AirportScreen = ({
   },
 }: StaticScreenProps<{ icao: string }>): ReactElement => {
   const layout = useLayoutStyles();
-  const navigation = useNavigation();
+  const follow = useFollow();
   const { tell } = useFeedback();
   const found = useAirportQuery(["detail", icao], (sql) =>
     readAirport(sql, icao),
   );
 
   const getMetar = (): void => {
-    if (!ICAO_PATTERN.test(icao))
+    if (!isIcao(icao))
       return tell(
         `${icao} isn't a four-character ICAO code, so it can't have a METAR.`,
       );
-    navigation.navigate("Tabs", {
-      screen: "WeatherTab",
-      params: { screen: "Weather", params: { icao } },
-    });
+    follow(links.weather(icao));
   };
 
   const showOnMap = ({ lat, lon }: Airport): void =>
-    navigation.navigate("Tabs", {
-      screen: "MapTab",
-      params: {
-        screen: "Map",
-        params: { airport: { icao, lat, lon } },
-        pop: true,
-      },
-    });
+    follow(links.map({ airport: { icao, lat, lon } }));
 
   return (
     <Loaded query={found} subject="the airport">

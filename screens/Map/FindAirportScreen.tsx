@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { keepPreviousData } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
@@ -12,10 +11,11 @@ import { useLayoutStyles } from "../../styles/common/layoutStyles";
 import { placeOf, TYPE_NAMES } from "../../utils/airports/airport";
 import { FIND_LIMIT, findAirports } from "../../utils/airports/find";
 import { countOf } from "../../utils/text/quantity";
+import { links, useFollow } from "../links";
 
 const FindAirportScreen = (): ReactElement => {
   const layout = useLayoutStyles();
-  const navigation = useNavigation();
+  const follow = useFollow();
   const [text, setText] = useState("");
   const results = useAirportQuery(
     ["find", text],
@@ -30,10 +30,7 @@ const FindAirportScreen = (): ReactElement => {
 
   const open = (icao: string): void => {
     Keyboard.dismiss();
-    navigation.navigate("Tabs", {
-      screen: "MapTab",
-      params: { screen: "Airport", params: { icao } },
-    });
+    follow(links.airport(icao));
   };
 
   return (

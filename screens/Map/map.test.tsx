@@ -231,9 +231,12 @@ test("a tap on a cluster zooms in, and a tap on two airports in one spot lists t
   await press(/^SCGL/);
   await press("Show on map");
   await waitFor(() =>
-    expect(markers().map(({ bitmap }) => bitmap)).toEqual(
-      expect.arrayContaining(["chosen", "dot"]),
-    ),
+    expect(
+      markers()
+        .filter(({ latitude }) => Math.abs(latitude + 34.16917) < 1e-4)
+        .map(({ bitmap }) => bitmap)
+        .sort(),
+    ).toEqual(["chosen", "dot", "small"]),
   );
   await markers()
     .find(({ bitmap }) => bitmap === "chosen")

@@ -144,7 +144,7 @@ const layOutMarkers = (
         lat,
         lon,
         shape: "waypoint",
-        text: ident.slice(0, LONGEST_LABEL),
+        text: ident?.slice(0, LONGEST_LABEL) ?? "",
         label: null,
       },
       onRoute,

@@ -16,6 +16,32 @@ const MIGRATIONS: readonly string[] = [
     updated_at INTEGER NOT NULL
   );
 
+  -- The user's checklists. Built-in ones ship with the app, and are never stored.
+  CREATE TABLE checklists (id TEXT PRIMARY KEY, aircraft TEXT NOT NULL, aircraft_type TEXT NOT NULL, source_id TEXT);
+  CREATE TABLE checklist_phases (
+    checklist_id TEXT NOT NULL REFERENCES checklists ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    title TEXT NOT NULL,
+    PRIMARY KEY (checklist_id, id)
+  );
+  CREATE TABLE checklist_items (
+    checklist_id TEXT NOT NULL,
+    phase_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    challenge TEXT NOT NULL,
+    response TEXT NOT NULL,
+    PRIMARY KEY (checklist_id, phase_id, id),
+    FOREIGN KEY (checklist_id, phase_id) REFERENCES checklist_phases ON DELETE CASCADE
+  );
+  -- These two cover built-in checklists as well, so they have no foreign key.
+  CREATE TABLE checklist_ticks (checklist_id TEXT NOT NULL, item_id TEXT NOT NULL, PRIMARY KEY (checklist_id, item_id));
+  CREATE TABLE checklist_visits (checklist_id TEXT PRIMARY KEY, opened_at INTEGER NOT NULL);
+
+  -- Each station's last record, as JSON with the service's field names.
+  CREATE TABLE metars (icao TEXT PRIMARY KEY, record TEXT NOT NULL, fetched_at INTEGER NOT NULL);
+
   -- The copies of the bundled airport database that may be on disk.
   CREATE TABLE airport_files (name TEXT PRIMARY KEY);
 
@@ -38,8 +64,8 @@ const MIGRATIONS: readonly string[] = [
   CREATE TABLE waypoints (
     plan_id TEXT NOT NULL REFERENCES flight_plans ON DELETE CASCADE,
     position INTEGER NOT NULL,
-    ident TEXT NOT NULL,
-    type TEXT NOT NULL,
+    ident TEXT,
+    type TEXT,
     lat REAL NOT NULL,
     lon REAL NOT NULL,
     altitude_ft INTEGER,

@@ -12,7 +12,7 @@ const selectPlan = async (
   );
   if (!plan) return null;
   const rows = await readTuples<
-    [number, string, string, number, number, number | null]
+    [number, string | null, string | null, number, number, number | null]
   >(
     sql,
     "position, ident, type, lat, lon, altitude_ft",

@@ -3,9 +3,10 @@ import { distanceNm, type LatLon } from "../geo/sphere";
 type PlanFormat = "kml" | "pln" | "fms";
 
 interface Waypoint extends LatLon {
-  /** Empty for an unnamed point of a KML line. */
-  ident: string;
-  type: string;
+  /** Null for an unnamed point, as on a KML line. */
+  ident: string | null;
+  /** As the file gives it: a word in PLN, a number in FMS, nothing in KML. */
+  type: string | null;
   altitudeFt: number | null;
 }
 

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { SIMULATORS, XPLANE_VERSIONS } from "../bindings/binding";
+import { recentCodes } from "../weather/station";
 
 const PRESSURE_UNITS = { hPa: "hPa", inHg: "inHg" };
 const MAP_TYPES = {
@@ -9,24 +10,9 @@ const MAP_TYPES = {
 };
 const NEARBY_ORIGINS = { device: "My position", centre: "Map centre" };
 
-const ICAO_PATTERN = /^[A-Z0-9]{4}$/;
-const RECENT_ICAO_LIMIT = 10;
-
 const oneOf = <Key extends string>(
   options: Record<Key, string>,
 ): v.GenericSchema<unknown, Key> => v.picklist(Object.keys(options) as Key[]);
-
-const recentCodes = v.pipe(
-  v.array(v.unknown()),
-  v.transform((codes) =>
-    [...new Set(codes)]
-      .filter(
-        (code): code is string =>
-          typeof code === "string" && ICAO_PATTERN.test(code),
-      )
-      .slice(0, RECENT_ICAO_LIMIT),
-  ),
-);
 
 const settingsRules = v.object({
   pressureUnit: v.fallback(oneOf(PRESSURE_UNITS), "hPa"),
@@ -35,7 +21,10 @@ const settingsRules = v.object({
   xplaneVersion: v.fallback(oneOf(XPLANE_VERSIONS), "12"),
   mapType: v.fallback(oneOf(MAP_TYPES), "standard"),
   nearbyOrigin: v.fallback(oneOf(NEARBY_ORIGINS), "device"),
-  recentIcao: v.fallback(recentCodes, []),
+  recentIcao: v.fallback(
+    v.pipe(v.array(v.unknown()), v.transform(recentCodes)),
+    [],
+  ),
 });
 
 type Settings = v.InferOutput<typeof settingsRules>;
@@ -49,12 +38,5 @@ const parseSettings = (json: string | null): Settings => {
   return stored.success ? stored.output : v.parse(settingsRules, {});
 };
 
-export {
-  ICAO_PATTERN,
-  MAP_TYPES,
-  NEARBY_ORIGINS,
-  parseSettings,
-  PRESSURE_UNITS,
-  RECENT_ICAO_LIMIT,
-};
+export { MAP_TYPES, NEARBY_ORIGINS, parseSettings, PRESSURE_UNITS };
 export type { Settings };

@@ -1,0 +1,6 @@
+import { selectionAsync } from "expo-haptics";
+
+/** A light tap, on devices that can give one. */
+const feelTick = (): void => void selectionAsync().catch(() => undefined);
+
+export { feelTick };
