@@ -4,6 +4,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import CrashBoundary from "./components/common/CrashBoundary";
 import FeedbackProvider from "./components/context/FeedbackProvider";
+import ImportProvider from "./components/context/ImportProvider";
 import StorageProvider from "./components/context/StorageProvider";
 import ThemeProvider from "./components/context/ThemeProvider";
 import AppNavigator from "./navigation/AppNavigator";
@@ -16,7 +17,9 @@ const App = (): ReactElement => (
           <CrashBoundary>
             <FeedbackProvider>
               <StorageProvider>
-                <AppNavigator />
+                <ImportProvider>
+                  <AppNavigator />
+                </ImportProvider>
               </StorageProvider>
             </FeedbackProvider>
           </CrashBoundary>

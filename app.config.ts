@@ -1,8 +1,25 @@
 import type { ExpoConfig } from "expo/config";
 import palettes from "./styles/palette.json";
+import shortcuts from "./utils/device/shortcuts.json";
 import { version } from "./package.json";
 
 const APP_ID = "app.simcopilot.utility";
+
+// PLN and FMS have no registered types. Claiming all data would offer the app for every file on iOS.
+const PLAN_TYPES = [
+  { id: "com.google.earth.kml", name: "KML route", extension: "kml" },
+  { id: `${APP_ID}.pln`, name: "FSX flight plan", extension: "pln" },
+  { id: `${APP_ID}.fms`, name: "X-Plane flight plan", extension: "fms" },
+];
+// Android apps send plans under any of the generic types.
+const MIME_TYPES = [
+  "application/pdf",
+  "application/vnd.google-earth.kml+xml",
+  "application/octet-stream",
+  "application/xml",
+  "text/xml",
+  "text/plain",
+];
 
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY || undefined;
 const androidGoogleMapsApiKey =
@@ -18,6 +35,27 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: {
+      // iOS then hands over a copy, which needs no security scope.
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        { id: "com.adobe.pdf", name: "PDF" },
+        ...PLAN_TYPES,
+      ].map(({ id, name }) => ({
+        CFBundleTypeName: name,
+        CFBundleTypeRole: "Viewer",
+        LSHandlerRank: "Alternate",
+        LSItemContentTypes: [id],
+      })),
+      UTImportedTypeDeclarations: PLAN_TYPES.map(({ id, name, extension }) => ({
+        UTTypeIdentifier: id,
+        UTTypeDescription: name,
+        UTTypeConformsTo: ["public.data"],
+        UTTypeTagSpecification: {
+          "public.filename-extension": [extension, extension.toUpperCase()],
+        },
+      })),
+    },
   },
   android: {
     package: APP_ID,
@@ -26,6 +64,13 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/icons/adaptive.png",
       backgroundColor: palettes.light.blue,
     },
+    intentFilters: ["VIEW", "SEND", "SEND_MULTIPLE"].map((action) => ({
+      action,
+      category: ["DEFAULT"],
+      data: MIME_TYPES.map((mimeType) =>
+        action === "VIEW" ? { scheme: "content", mimeType } : { mimeType },
+      ),
+    })),
     // Backup would copy the user's data to Google Drive.
     allowBackup: false,
     blockedPermissions: [
@@ -71,6 +116,22 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-quick-actions",
+      {
+        iosActions: shortcuts.map(({ id, title, symbol }) => ({
+          id,
+          title,
+          icon: `symbol:${symbol}`,
+        })),
+        androidIcons: {
+          shortcut: {
+            foregroundImage: "./assets/icons/adaptive.png",
+            backgroundColor: palettes.light.blue,
+          },
+        },
       },
     ],
     ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],

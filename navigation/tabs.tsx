@@ -59,6 +59,24 @@ const WeatherStack = createNativeStackNavigator({
   },
 });
 
+const DocumentsStack = createNativeStackNavigator({
+  ...STACK_DEFAULTS,
+  screens: {
+    Documents: {
+      screen: lazy(() => import("../screens/Documents/DocumentsScreen")),
+      options: tabHome("Documents"),
+    },
+    Pdf: {
+      screen: lazy(() => import("../screens/Documents/PdfScreen")),
+      options: titleFrom("title"),
+    },
+    Plan: {
+      screen: lazy(() => import("../screens/Documents/PlanScreen")),
+      options: titleFrom("title"),
+    },
+  },
+});
+
 const tab = (title: string, icon: GlyphName): BottomTabNavigationOptions => ({
   title,
   tabBarAccessibilityLabel: title,
@@ -85,6 +103,10 @@ const Tabs = createBottomTabNavigator({
     WeatherTab: {
       screen: WeatherStack,
       options: tab("Weather", "weather-partly-cloudy"),
+    },
+    DocumentsTab: {
+      screen: DocumentsStack,
+      options: tab("Documents", "file-document-multiple-outline"),
     },
   },
 });

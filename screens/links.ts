@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
+import type { StoredDocument } from "../utils/documents/document";
 import type { MapParams } from "./Map/useCameraTargets";
 
 /** A place inside one of the tabs. */
@@ -32,6 +33,18 @@ const links = {
   airport: (icao: string): Link => ({
     screen: "MapTab",
     params: { screen: "Airport", params: { icao }, ...WITHIN_TAB },
+  }),
+  documents: (): Link => ({
+    screen: "DocumentsTab",
+    params: { screen: "Documents", pop: true },
+  }),
+  document: (params: StoredDocument): Link => ({
+    screen: "DocumentsTab",
+    params: {
+      screen: params.kind === "pdf" ? "Pdf" : "Plan",
+      params,
+      ...WITHIN_TAB,
+    },
   }),
   weather: (icao?: string): Link => ({
     screen: "WeatherTab",

@@ -3,6 +3,7 @@ import { createInterface } from "node:readline";
 import { AIRPORT_TOPICS } from "./inspect/airports";
 import { inspectBindings } from "./inspect/bindings";
 import { inspectMetar } from "./inspect/metar";
+import { inspectPlan } from "./inspect/plan";
 import type { Topic } from "./inspect/topic";
 import { runCommand } from "./runCommand";
 
@@ -10,6 +11,7 @@ const TOPICS: Record<string, Topic> = {
   bindings: inspectBindings,
   ...AIRPORT_TOPICS,
   metar: inspectMetar,
+  plan: inspectPlan,
 };
 
 const inspect = async ([name, ...args]: string[]): Promise<void> => {

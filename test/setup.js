@@ -64,7 +64,23 @@ jest.mock("axios", () =>
 jest.mock("../utils/device/weatherEndpoint", () => ({
   weatherEndpoint: () => require("./fakes/system").weather,
 }));
-jest.mock("../utils/device/systemModule", () => require("./fakes/system"));
+jest.mock("expo-file-system", () => require("./fakes/fileSystem"));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("react-native-pdf", () => "Pdf");
+jest.mock("expo-quick-actions", () => require("./fakes/system").quickActions);
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  const ours = (name) => name === "CopilotSystem";
+  return {
+    ...expo,
+    requireOptionalNativeModule: (name) =>
+      ours(name)
+        ? require("./fakes/system").systemModule
+        : expo.requireOptionalNativeModule(name),
+    requireNativeView: (name) =>
+      ours(name) ? "DropView" : expo.requireNativeView(name),
+  };
+});
 
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 20000 });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { selectionAsync } from "expo-haptics";
+import { Platform } from "react-native";
 import * as itemLine from "../../components/Checklists/ItemLine";
 import {
   choose,
@@ -126,6 +127,7 @@ test("a tick that cannot be stored is taken back, and says so", async () => {
 });
 
 test("a checklist is written, reordered, renamed and deleted, and the system's index follows", async () => {
+  const onIos = (titles) => (Platform.OS === "ios" ? titles : []);
   const indexed = () =>
     systemModule.searchItems
       .slice(BUILT_IN_CHECKLISTS.length)
@@ -154,7 +156,7 @@ test("a checklist is written, reordered, renamed and deleted, and the system's i
     ["Walk-round", "Tyres 🛞 'o' \"k\""],
     ["Preflight", "Belts", "Doors"],
   ]);
-  await waitFor(() => expect(indexed()).toEqual(["Test Twin"]));
+  await waitFor(() => expect(indexed()).toEqual(onIos(["Test Twin"])));
 
   await tick("Belts … On");
   await tick("Doors … Shut");
@@ -171,7 +173,7 @@ test("a checklist is written, reordered, renamed and deleted, and the system's i
   await save();
   expect(await outline()).toEqual([["Preflight", "Doors"]]);
   await expectTicked(["Doors … Shut"]);
-  await waitFor(() => expect(indexed()).toEqual(["Twin Two"]));
+  await waitFor(() => expect(indexed()).toEqual(onIos(["Twin Two"])));
 
   await press("Edit");
   await press("Delete");

@@ -2,10 +2,13 @@ const AsyncStorage = require("@react-native-async-storage/async-storage");
 const { AppState, Dimensions, Platform } = require("react-native");
 const { wasmFiles } = require("../../scripts/sqlite/wasmSqlite");
 const { createEmitter } = require("./emitter");
+const { disk } = require("./fileSystem");
 const { location } = require("./location");
 const { googleMap } = require("./maps");
 const { recogniser } = require("./speech");
 const { statements } = require("./sqlite");
+
+const { systemModule } = require("./system");
 
 const appState = createEmitter();
 
@@ -33,6 +36,8 @@ const freshInstall = async () => {
   statements.before = null;
   recogniser.reset();
   location.reset();
+  disk.reset();
+  systemModule.reset();
   googleMap.hasKey = true;
   (await wasmFiles()).clear();
   await AsyncStorage.clear();

@@ -1,13 +1,39 @@
+const { createEmitter } = require("./emitter");
+const { disk } = require("./fileSystem");
 const { recogniser } = require("./speech");
+
+const quickActions = {
+  __esModule: true,
+  ...createEmitter(),
+  initial: undefined,
+  setItems: jest.fn(async () => undefined),
+};
 
 /** Stands in for modules/copilot-system. */
 const systemModule = {
+  ...createEmitter(),
+  reset() {
+    Object.assign(systemModule, {
+      events: [],
+      searchItems: [],
+      contentNames: new Map(),
+    });
+    quickActions.initial = undefined;
+  },
+  queue(type, value) {
+    systemModule.events.push({ type, value });
+    systemModule.emit("onEventQueued");
+  },
+  takeEvents: () => systemModule.events.splice(0),
   onDeviceSpeechLocales: async () => recogniser.installedLocales,
   replaceSearchItems: async (items) => void (systemModule.searchItems = items),
-  searchItems: [],
+  describeContent: async (uri) => ({
+    name: systemModule.contentNames.get(uri) ?? null,
+    size: disk.files.get(uri).length,
+  }),
 };
 
 /** Tests point this at their own server. Nothing listens on port 1. */
 const weather = { origin: "http://127.0.0.1:1", relayed: false };
 
-module.exports = { systemModule, weather };
+module.exports = { quickActions, systemModule, weather };

@@ -59,14 +59,21 @@ const readPlan = (
 ): Promise<FlightPlan | null> =>
   database.read((sql) => selectPlan(sql, documentId));
 
-const readShownPlan = (database: UserDatabase): Promise<FlightPlan | null> =>
-  database.read(async (sql) => {
-    const [shown] = await sql.getAllAsync<{ id: string }>(
-      "SELECT plan_id AS id FROM shown_plan",
-      [],
-    );
-    return shown ? selectPlan(sql, shown.id) : null;
-  });
+const readShownPlanId = async (
+  database: UserDatabase,
+): Promise<string | null> => {
+  const [shown] = await database.read((sql) =>
+    sql.getAllAsync<{ id: string }>("SELECT plan_id AS id FROM shown_plan", []),
+  );
+  return shown?.id ?? null;
+};
+
+const readShownPlan = async (
+  database: UserDatabase,
+): Promise<FlightPlan | null> => {
+  const id = await readShownPlanId(database);
+  return id === null ? null : readPlan(database, id);
+};
 
 /** Puts a plan's route on the map, or clears it with null. */
 const storeShownPlan = (
@@ -79,4 +86,4 @@ const storeShownPlan = (
       await sql.runAsync("INSERT INTO shown_plan VALUES (?)", [documentId]);
   });
 
-export { insertPlan, readPlan, readShownPlan, storeShownPlan };
+export { insertPlan, readPlan, readShownPlan, readShownPlanId, storeShownPlan };

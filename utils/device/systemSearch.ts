@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { createQueue } from "../async/queue";
 import { listChecklists } from "../checklists/library";
 import type { UserDatabase } from "../database/userDatabase";
@@ -11,6 +12,8 @@ const enqueue = createQueue();
  */
 const indexChecklists = (database: UserDatabase): Promise<void> =>
   enqueue(async () => {
+    // Only iOS has a system search that apps can fill.
+    if (Platform.OS !== "ios") return;
     const checklists = await listChecklists(database);
     await systemModule.replaceSearchItems(
       checklists.map(({ id, aircraft, builtIn }) => ({

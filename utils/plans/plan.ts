@@ -10,12 +10,16 @@ interface Waypoint extends LatLon {
   altitudeFt: number | null;
 }
 
-interface FlightPlan {
-  format: PlanFormat;
+/** What a file says. */
+interface Route {
   departure: string | null;
   destination: string | null;
-  totalNm: number;
   waypoints: Waypoint[];
+}
+
+interface FlightPlan extends Route {
+  format: PlanFormat;
+  totalNm: number;
 }
 
 const MOST_DRAWN_POINTS = 2000;
@@ -39,4 +43,4 @@ const routeLine = (waypoints: readonly LatLon[]): LatLon[] => {
 };
 
 export { routeLengthNm, routeLine };
-export type { FlightPlan, PlanFormat, Waypoint };
+export type { FlightPlan, PlanFormat, Route, Waypoint };

@@ -4,6 +4,12 @@ import * as v from "valibot";
 const oneLine = (text: string): string =>
   text.replace(/[\s\0-\x1f\x7f]+/g, " ").trim();
 
+/** The start of a text as one line, without cutting an emoji in half. */
+const clipLine = (text: string, most: number): string => {
+  const line = oneLine(text.slice(0, 4 * most));
+  return line.length <= most ? line : [...line].slice(0, most).join("");
+};
+
 /** The rule for a one-line field. An emoji counts as one character. */
 const lineRule = (
   name: string,
@@ -38,5 +44,5 @@ const checkForm = <Value>(
   };
 };
 
-export { checkForm, lineRule, oneLine };
+export { checkForm, clipLine, lineRule, oneLine };
 export type { Checked };
