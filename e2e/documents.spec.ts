@@ -10,7 +10,7 @@ test("check 9: a six-waypoint plan is drawn and fitted, and stays after a reload
 }) => {
   const waypoints = page.locator("[data-shape=waypoint]");
   await pickFile(page, "Equator.fms", fms(SIX_POINTS));
-  await press(page, "Equator");
+  await press(page, /^Equator,/);
   await see(page, "300.2 NM");
   await press(page, "Show on map");
   await expect(waypoints).toHaveCount(6);
@@ -46,19 +46,19 @@ test("check 12: a dropped PDF is listed, drawn, and reopens at the last page", a
       );
   await page.setViewportSize({ width: 507, height: 1024 });
   await dropFile(page, "Approach.PDF", await chartPdf(5));
-  await press(page, "Approach");
+  await press(page, /^Approach,/);
   await expect.poll(red).toBe(40);
   await press(page, "Next page");
   await press(page, "Next page");
   await press(page, "Zoom in");
   await expect.poll(red).toBe(120);
   await press(page, "Back");
-  await press(page, "Approach");
+  await press(page, /^Approach,/);
   await see(page, "Page 3 of 5");
 
   await page.reload();
   await openTab(page, "Documents");
-  await press(page, "Approach");
+  await press(page, /^Approach,/);
   await see(page, "Page 3 of 5");
   await expect.poll(red).toBe(120);
 });
@@ -67,16 +67,16 @@ test("a damaged PDF says so, and a swipe renames and deletes it", async ({
   page,
 }) => {
   await pickFile(page, "Torn.pdf", "%PDF-1.7 and no more");
-  await press(page, "Torn");
+  await press(page, /^Torn,/);
   await see(page, "This PDF is damaged");
   await press(page, "Back");
 
-  await drag(page, await centreOf(button(page, "Torn")), -160, 0);
+  await drag(page, await centreOf(button(page, /^Torn,/)), -160, 0);
   await press(page, "Rename");
   await field(page, "Name").fill("Mended");
   await press(page, "Save");
   await expect(button(page, "Rename")).toHaveCount(0);
-  await drag(page, await centreOf(button(page, "Mended")), -160, 0);
+  await drag(page, await centreOf(button(page, /^Mended,/)), -160, 0);
   await press(page, "Delete");
   await press(page, "Delete document");
   await see(page, "No documents yet");

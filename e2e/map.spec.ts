@@ -30,7 +30,7 @@ test.describe("with location", () => {
     await openTab(page, "Map");
     await expect(marker(page, "KSFO")).toBeInViewport();
     await expect(page.locator("[data-shape=position]")).toBeInViewport();
-    await drag(page, await centreOf(button(page, "Nearby")), 0, -300);
+    await drag(page, await centreOf(button(page, /^Nearby/)), 0, -300);
 
     const rows = button(page, / NM, /);
     await expect(rows).toHaveCount(20);
@@ -45,7 +45,7 @@ test.describe("with location", () => {
     await press(page, /^KSFO/);
     await see(page, "Runway 10L / 28R");
     await press(page, "Back");
-    await press(page, "Nearby");
+    await press(page, /^Nearby/);
     await expect(rows).toHaveCount(0);
   });
 });
@@ -129,7 +129,7 @@ test("Find, Show on map, and Nearby from the map's centre", async ({
   await press(page, /^ENTC/);
   await press(page, "Show on map");
   await expect(page.locator("[data-shape=chosen]")).toBeInViewport();
-  await press(page, "Nearby");
+  await press(page, /^Nearby/);
   await choose(page, "Map centre");
   await expect(button(page, / NM, /).first()).toContainText(
     /ENTC.*0\.[01] NM/s,

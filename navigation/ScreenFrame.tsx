@@ -1,6 +1,5 @@
-import { type PropsWithChildren, type ReactElement, Suspense } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
-import BusyView from "../components/common/BusyView";
 import CrashBoundary from "../components/common/CrashBoundary";
 import { useLayoutStyles } from "../styles/common/layoutStyles";
 
@@ -9,9 +8,7 @@ const ScreenFrame = ({ children }: PropsWithChildren): ReactElement => {
   const layout = useLayoutStyles();
   return (
     <SafeAreaView edges={["left", "right"]} style={layout.page}>
-      <CrashBoundary>
-        <Suspense fallback={<BusyView />}>{children}</Suspense>
-      </CrashBoundary>
+      <CrashBoundary>{children}</CrashBoundary>
     </SafeAreaView>
   );
 };

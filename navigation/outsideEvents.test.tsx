@@ -19,12 +19,8 @@ import { fms, SIX_POINTS } from "../test/plans";
 
 const IOS = Platform.OS === "ios";
 const warmShortcut = (id) =>
-  act(() =>
-    IOS
-      ? systemModule.queue("shortcut", id)
-      : quickActions.emit("onQuickAction", { id }),
-  );
-const CHECKLIST_LIST = /For simulator use only/;
+  act(() => (IOS ? systemModule.queue("shortcut", id) : quickActions.tap(id)));
+const CHECKLIST_LIST = "Piston single";
 
 if (IOS) {
   test("check 6: a new checklist is in the system's index, and its result opens its run from a cold start", async () => {
@@ -77,7 +73,7 @@ test("each quick action opens its screen in a running app", async () => {
 
   await warmShortcut("nearbyAirports");
   await layOutMap();
-  expect(screen.getByRole("button", { name: "Nearby" })).toBeExpanded();
+  expect(screen.getByRole("button", { name: /^Nearby/ })).toBeExpanded();
   await warmShortcut("lastChecklist");
   await see("Fuel float wire");
 
@@ -94,7 +90,7 @@ test("files that start the app are imported once, a nameless one too, and leftov
   systemModule.queue("file", handOver(null, fms(SIX_POINTS)));
   await render(<App />);
   await waitFor(() => expect(labels(/^Rename or delete/)).toHaveLength(2));
-  expect(screen.getByRole("button", { name: "Big chart" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Big chart,/ })).toBeOnTheScreen();
 
   await waitFor(() => expect(disk.under(LIBRARY)).toHaveLength(2));
   expect(disk.under("file:///documents/Inbox")).toEqual([]);

@@ -1,8 +1,8 @@
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { lazy } from "react";
 import BindingEditorScreen from "../screens/Bindings/BindingEditorScreen";
 import SettingsScreen from "../screens/Settings/SettingsScreen";
+import { deferred } from "./deferred";
 import { editorTitle, STACK_DEFAULTS } from "./stackDefaults";
 import { Tabs } from "./tabs";
 
@@ -20,7 +20,9 @@ const RootStack = createNativeStackNavigator({
       options: editorTitle("binding"),
     },
     ChecklistEditor: {
-      screen: lazy(() => import("../screens/Checklists/ChecklistEditorScreen")),
+      screen: deferred(
+        () => import("../screens/Checklists/ChecklistEditorScreen"),
+      ),
       options: editorTitle("checklist"),
     },
     Settings: { screen: SettingsScreen },

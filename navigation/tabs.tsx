@@ -3,10 +3,10 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { lazy } from "react";
 import Glyph, { type GlyphName } from "../components/common/Glyph";
 import BindingsScreen from "../screens/Bindings/BindingsScreen";
 import palettes from "../styles/palette.json";
+import { deferred } from "./deferred";
 import { STACK_DEFAULTS, tabHome, titleFrom } from "./stackDefaults";
 
 const BindingsStack = createNativeStackNavigator({
@@ -21,11 +21,13 @@ const ChecklistsStack = createNativeStackNavigator({
   ...STACK_DEFAULTS,
   screens: {
     Checklists: {
-      screen: lazy(() => import("../screens/Checklists/ChecklistsScreen")),
+      screen: deferred(() => import("../screens/Checklists/ChecklistsScreen")),
       options: tabHome("Checklists"),
     },
     ChecklistRun: {
-      screen: lazy(() => import("../screens/Checklists/ChecklistRunScreen")),
+      screen: deferred(
+        () => import("../screens/Checklists/ChecklistRunScreen"),
+      ),
       options: { title: "Checklist" },
     },
   },
@@ -35,15 +37,15 @@ const MapStack = createNativeStackNavigator({
   ...STACK_DEFAULTS,
   screens: {
     Map: {
-      screen: lazy(() => import("../screens/Map/MapScreen")),
+      screen: deferred(() => import("../screens/Map/MapScreen")),
       options: tabHome("Map"),
     },
     FindAirport: {
-      screen: lazy(() => import("../screens/Map/FindAirportScreen")),
+      screen: deferred(() => import("../screens/Map/FindAirportScreen")),
       options: { title: "Find airport" },
     },
     Airport: {
-      screen: lazy(() => import("../screens/Map/AirportScreen")),
+      screen: deferred(() => import("../screens/Map/AirportScreen")),
       options: titleFrom("icao"),
     },
   },
@@ -53,7 +55,7 @@ const WeatherStack = createNativeStackNavigator({
   ...STACK_DEFAULTS,
   screens: {
     Weather: {
-      screen: lazy(() => import("../screens/Weather/WeatherScreen")),
+      screen: deferred(() => import("../screens/Weather/WeatherScreen")),
       options: tabHome("Weather"),
     },
   },
@@ -63,15 +65,15 @@ const DocumentsStack = createNativeStackNavigator({
   ...STACK_DEFAULTS,
   screens: {
     Documents: {
-      screen: lazy(() => import("../screens/Documents/DocumentsScreen")),
+      screen: deferred(() => import("../screens/Documents/DocumentsScreen")),
       options: tabHome("Documents"),
     },
     Pdf: {
-      screen: lazy(() => import("../screens/Documents/PdfScreen")),
+      screen: deferred(() => import("../screens/Documents/PdfScreen")),
       options: titleFrom("title"),
     },
     Plan: {
-      screen: lazy(() => import("../screens/Documents/PlanScreen")),
+      screen: deferred(() => import("../screens/Documents/PlanScreen")),
       options: titleFrom("title"),
     },
   },
@@ -87,7 +89,7 @@ const Tabs = createBottomTabNavigator({
   screenOptions: ({ theme }) => ({
     headerShown: false,
     tabBarInactiveTintColor: palettes[theme.dark ? "dark" : "light"].muted,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 14, flexShrink: 0 },
+    tabBarLabelStyle: { fontSize: 10, lineHeight: 14, flexShrink: 0 },
     tabBarIconStyle: { height: 24 },
   }),
   screens: {

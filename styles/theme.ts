@@ -56,7 +56,7 @@ const paperColors = (dark: boolean, palette: Palette): MD3Theme["colors"] => ({
   inverseSurface: palettes.dark.raised,
   inverseOnSurface: palettes.dark.text,
   inversePrimary: palettes.dark.onBlueTint,
-  backdrop: "rgba(11, 23, 48, 0.55)",
+  backdrop: `rgba(0, 0, 0, ${dark ? 0.7 : 0.45})`,
   elevation: {
     level0: "transparent",
     level1: palette.card,

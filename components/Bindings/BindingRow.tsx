@@ -3,6 +3,8 @@ import { Text, View } from "react-native";
 import { useBindingStyles } from "../../styles/bindings/bindingStyles";
 import type { KeyBinding } from "../../utils/bindings/binding";
 import type { Highlighter } from "../../utils/bindings/highlight";
+import { signName } from "../../utils/bindings/keyNames";
+import { keyCaps } from "../../utils/bindings/keys";
 import ListRow, { type RowEdges } from "../common/ListRow";
 import Tag from "../common/Tag";
 import KeyCaps from "./KeyCaps";
@@ -26,7 +28,13 @@ const BindingRow = ({
   const styles = useBindingStyles();
   const { action, keys, builtIn, modified, numLockOff } = binding;
   const mark = builtIn ? modified && "Modified" : "Yours";
-  const label = [`${action} — ${keys}`, numLockOff && NUM_LOCK_NOTE, mark]
+  const label = [
+    [action, "—", keys, signName(keyCaps(keys).at(-1) ?? "")]
+      .filter(Boolean)
+      .join(" "),
+    numLockOff && NUM_LOCK_NOTE,
+    mark,
+  ]
     .filter(Boolean)
     .join(", ");
   return (
@@ -34,16 +42,21 @@ const BindingRow = ({
       first={first}
       last={last}
       aria-label={label}
+      style={styles.row}
       onPress={() => onOpen(binding)}
     >
-      <View style={styles.action}>
-        <Text style={styles.actionText}>
+      <View style={styles.line}>
+        <Text style={styles.action}>
           <MarkedText text={action} highlighter={highlighter} />
         </Text>
-        {numLockOff && <Text style={styles.note}>{NUM_LOCK_NOTE}</Text>}
-        {mark && <Tag>{mark}</Tag>}
+        <KeyCaps keys={keys} matched={highlighter.keysMatch(binding)} />
       </View>
-      <KeyCaps keys={keys} matched={highlighter.keysMatch(binding)} />
+      {(numLockOff || mark) && (
+        <View style={styles.notes}>
+          {numLockOff && <Text style={styles.note}>{NUM_LOCK_NOTE}</Text>}
+          {mark && <Tag>{mark}</Tag>}
+        </View>
+      )}
     </ListRow>
   );
 };

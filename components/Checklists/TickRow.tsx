@@ -31,7 +31,10 @@ const TickRow = ({
       onPress={() => onTick(item.id, !checked)}
     >
       <View aria-hidden style={styles.box}>
-        <Checkbox.Android status={checked ? "checked" : "unchecked"} />
+        <Checkbox.Android
+          role="presentation"
+          status={checked ? "checked" : "unchecked"}
+        />
       </View>
       <ItemLine item={item} done={checked} />
     </ListRow>

@@ -70,7 +70,7 @@ const DocumentRow = ({
     >
       <StaticRow first={first} last={last} style={styles.row}>
         <Touchable
-          aria-label={title}
+          aria-label={`${title}, ${formatSize(sizeBytes)}`}
           style={styles.opener}
           onPress={() => swiped || onOpen()}
         >

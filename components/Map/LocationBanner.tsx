@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Linking, Platform } from "react-native";
+import { useMapStyles } from "../../styles/map/mapStyles";
 import type { LocationProblem } from "../../utils/device/location";
 import ActionButton from "../common/ActionButton";
 import Notice from "../common/Notice";
@@ -21,6 +22,7 @@ const LocationBanner = ({
   problem,
   onRetry,
 }: LocationBannerProps): ReactElement => {
+  const styles = useMapStyles();
   const { tell } = useFeedback();
   const { text, action } = BANNERS[problem];
 
@@ -35,7 +37,7 @@ const LocationBanner = ({
   };
 
   return (
-    <Notice text={text}>
+    <Notice text={text} style={styles.strip}>
       <ActionButton label={action} onPress={act} />
     </Notice>
   );

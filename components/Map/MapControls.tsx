@@ -13,7 +13,7 @@ interface MapControlsProps {
   onClearPlan?: () => void;
   onZoom: (levels: number) => void;
   onLocate: () => void;
-  /** Banners. */
+  /** A message under the top buttons. */
   children: ReactNode;
 }
 

@@ -2,10 +2,8 @@ import { memo, type ReactElement } from "react";
 import { ScrollView, Text, View } from "react-native";
 import { useMapStyles } from "../../styles/map/mapStyles";
 import type { NearbyAirport } from "../../utils/airports/nearby";
-import { formatDegrees, formatFeet, formatNm } from "../../utils/geo/format";
+import { formatFeet } from "../../utils/geo/format";
 import { NEARBY_ORIGINS } from "../../utils/settings/settings";
-import Glyph from "../common/Glyph";
-import Label from "../common/Label";
 import Segments from "../common/Segments";
 import { useChangeSettings, useSettings } from "../context/SettingsProvider";
 import AirportRow from "./AirportRow";
@@ -36,39 +34,18 @@ const NearbyList = ({
         />
       </View>
       {!airports && <Text style={styles.listMessage}>{message}</Text>}
-      {airports?.map((airport) => {
-        const [distance, bearing] = [
-          formatNm(airport.distanceNm),
-          `${formatDegrees(airport.bearingDeg)}T`,
-        ];
-        const runway =
-          airport.longestRunwayFt === null
-            ? "Runway length unknown"
-            : `Longest runway ${formatFeet(airport.longestRunwayFt)}`;
-        return (
-          <AirportRow
-            key={airport.icao}
-            airport={airport}
-            detail={runway}
-            spoken={`${distance}, ${bearing}`}
-            onOpen={onOpen}
-          >
-            <View style={styles.figures}>
-              <Label kind="strong">{distance}</Label>
-              <View style={styles.bearing}>
-                <View
-                  style={{
-                    transform: [{ rotate: `${airport.bearingDeg}deg` }],
-                  }}
-                >
-                  <Glyph name="arrow-up" size="small" />
-                </View>
-                <Label kind="caption">{bearing}</Label>
-              </View>
-            </View>
-          </AirportRow>
-        );
-      })}
+      {airports?.map((airport) => (
+        <AirportRow
+          key={airport.icao}
+          airport={airport}
+          detail={
+            airport.longestRunwayFt === null
+              ? "Runway length unknown"
+              : `Longest runway ${formatFeet(airport.longestRunwayFt)}`
+          }
+          onOpen={onOpen}
+        />
+      ))}
     </ScrollView>
   );
 };

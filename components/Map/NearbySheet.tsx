@@ -79,7 +79,7 @@ const NearbySheet = ({
       <GestureDetector gesture={drag}>
         <View collapsable={false}>
           <Touchable
-            aria-label="Nearby"
+            aria-label={`Nearby ${summary}`.trim()}
             aria-expanded={open}
             style={styles.handle}
             onPress={() => dragging || onOpenChange(!open)}

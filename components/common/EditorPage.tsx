@@ -17,6 +17,8 @@ interface EditorPageProps {
   invalid: boolean;
   /** Why the last save did not go through. */
   failure: string | null;
+  /** Shown above Save, where the keyboard cannot hide it. */
+  warning?: string | null;
   /** Buttons that share the footer with Save. */
   actions?: ReactNode;
   children: ReactNode;
@@ -28,13 +30,16 @@ const EditorPage = ({
   busy,
   invalid,
   failure,
+  warning,
   actions,
   children,
 }: EditorPageProps): ReactElement => {
   const layout = useLayoutStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const problem = invalid ? "Check the fields marked in red." : failure;
+  const problem = invalid
+    ? "Check the fields marked in red."
+    : (failure ?? warning);
   return (
     <View style={[layout.page, { paddingBottom: bottom }]}>
       <KeyboardAwareScrollView
@@ -51,7 +56,7 @@ const EditorPage = ({
             setFooterHeight(nativeEvent.layout.height)
           }
         >
-          {problem !== null && <Notice text={problem} />}
+          {problem && <Notice text={problem} />}
           <View style={layout.buttons}>
             {actions}
             <ActionButton

@@ -1,4 +1,5 @@
 import {
+  notifyManager,
   QueryClient,
   QueryClientProvider,
   useQuery,
@@ -18,6 +19,9 @@ import SettingsProvider from "./SettingsProvider";
 import { useRequired } from "./useRequired";
 
 const DatabaseContext = createContext<UserDatabase | null>(null);
+
+// By default an answer waits for a timer, which costs a frame on every tick, save and pan.
+notifyManager.setScheduler(queueMicrotask);
 
 // The data is on the device: it needs no network, and changes only when the app changes it.
 const createQueryClient = (): QueryClient =>

@@ -5,7 +5,6 @@ import ActionButton from "../../components/common/ActionButton";
 import Card from "../../components/common/Card";
 import EditorPage from "../../components/common/EditorPage";
 import Field from "../../components/common/Field";
-import Notice from "../../components/common/Notice";
 import Segments from "../../components/common/Segments";
 import Suggestions from "../../components/common/Suggestions";
 import { useFeedback } from "../../components/context/FeedbackProvider";
@@ -117,6 +116,7 @@ const BindingEditorScreen = ({
       }
       invalid={attempted && errors !== null}
       failure={failure}
+      warning={warning}
     >
       <Card>
         <Segments
@@ -138,7 +138,7 @@ const BindingEditorScreen = ({
           autoCorrect={false}
           {...field("keys")}
         />
-        {warning && <Notice text={warning} />}
+
         <KeyPad keys={fields.keys} onChange={set("keys")} />
       </Card>
     </EditorPage>

@@ -47,7 +47,7 @@ beforeEach(async () => {
 
 test("check 9: a six-waypoint FMS plan is drawn on the map, and deleting it clears the route", async () => {
   await pick({ "Equator.fms": fms(SIX_POINTS) });
-  await press("Equator");
+  await press(/^Equator,/);
   // Five legs of one degree: 5 × 60.04 NM.
   for (const text of ["300.2 NM", "6 waypoints", "THREE", "0.0000°N 13.0000°E"])
     await see(text);
@@ -88,7 +88,7 @@ test("check 12: a dropped PDF is listed, opens, and reopens at the last page", a
   await fireEvent(await host("DropView"), "filesDropped", {
     nativeEvent: { files: [{ uri: handOver("Approach.pdf", PDF) }] },
   });
-  await press("Approach");
+  await press(/^Approach,/);
   const viewer = await host("Pdf");
   const { source } = viewer.props;
   expect(Buffer.from(disk.files.get(source.uri)).toString()).toBe(PDF);
@@ -100,7 +100,7 @@ test("check 12: a dropped PDF is listed, opens, and reopens at the last page", a
   for (const round of [1, 2]) {
     await relaunch();
     await openTab("Documents");
-    await press("Approach");
+    await press(/^Approach,/);
     expect([round, (await host("Pdf")).props.page]).toEqual([round, 4]);
     await fireEvent(await host("Pdf"), "pageChanged", 1, 9);
   }
@@ -151,7 +151,7 @@ test.each([
   ["Load pdf failed. path=/private/x", "This PDF is damaged"],
 ])("the viewer's error %j gets a plain message", async (message, shown) => {
   await pick({ "Chart.pdf": PDF });
-  await press("Chart");
+  await press(/^Chart,/);
   await fireEvent(await host("Pdf"), "error", new Error(message));
   await see(shown);
 });

@@ -6,7 +6,6 @@ import { useFeedback } from "../../components/context/FeedbackProvider";
 import { useSettings } from "../../components/context/SettingsProvider";
 import { useShowPlan } from "../../components/hooks/useShownPlan";
 import AirportChooser from "../../components/Map/AirportChooser";
-import LocationBanner from "../../components/Map/LocationBanner";
 import MapCanvas from "../../components/Map/MapCanvas";
 import MapControls from "../../components/Map/MapControls";
 import NearbyList from "../../components/Map/NearbyList";
@@ -27,12 +26,13 @@ import { useMapCamera } from "./useMapCamera";
 import { useMapTap } from "./useMapTap";
 import { useMarkers } from "./useMarkers";
 import { useNearby } from "./useNearby";
-import { usePosition } from "./usePosition";
+import type { Position } from "./usePosition";
 
 interface AirportMapProps {
   params: MapParams;
   lastCamera: Camera | null;
   waypoints: readonly Waypoint[];
+  location: Position;
   /** The room for the map and the Nearby sheet together. */
   room: Size;
 }
@@ -41,6 +41,7 @@ const AirportMap = ({
   params,
   lastCamera,
   waypoints,
+  location: { position, problem, retry },
   room,
 }: AirportMapProps): ReactElement => {
   const styles = useMapStyles();
@@ -58,7 +59,6 @@ const AirportMap = ({
   if (sheet.params !== params)
     setSheet({ params, open: params?.openNearby === true });
   const [choice, setChoice] = useState<string[] | null>(null);
-  const [locateTapped, setLocateTapped] = useState(false);
 
   const { size, sheetHeight } = useMemo(
     () => mapAreaOf(room, wide, sheet.open),
@@ -70,7 +70,6 @@ const AirportMap = ({
       openingCamera({ params, route, size }) ?? lastCamera ?? wholeWorld(size),
   );
   const camera = useMapCamera(opening, size);
-  const { position, problem, retry } = usePosition();
   const goToPosition = useCameraTargets(camera, {
     params,
     route,
@@ -105,9 +104,7 @@ const AirportMap = ({
 
   const locate = (): void => {
     goToPosition();
-    if (position) return;
-    setLocateTapped(true);
-    retry();
+    if (!position) retry();
   };
 
   return (
@@ -142,9 +139,6 @@ const AirportMap = ({
             <Notice text={explain(error)}>
               <ActionButton label="Try again" onPress={reload} />
             </Notice>
-          )}
-          {problem && !error && (!fromCentre || locateTapped) && (
-            <LocationBanner problem={problem} onRetry={retry} />
           )}
         </MapControls>
       </View>

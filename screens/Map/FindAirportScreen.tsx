@@ -43,57 +43,56 @@ const FindAirportScreen = (): ReactElement => {
           autoFocus
         />
       </View>
-      <View testID="found-airports" style={layout.fill}>
-        <Loaded query={results} subject="the airports">
-          {({ searched, airports }) => (
-            <GroupedList
-              groups={
-                airports.length > 0
-                  ? [
-                      {
-                        title:
-                          airports.length < FIND_LIMIT
-                            ? countOf(airports.length, "airport")
-                            : "Best matches",
-                        rows: airports,
-                      },
-                    ]
-                  : []
-              }
-              resetOn={searched}
-              renderRow={(airport, edges) => (
-                <AirportRow
-                  airport={airport}
-                  detail={[
-                    airport.iata,
-                    TYPE_NAMES[airport.type],
-                    placeOf(airport),
+
+      <Loaded query={results} subject="the airports">
+        {({ searched, airports }) => (
+          <GroupedList
+            groups={
+              airports.length > 0
+                ? [
+                    {
+                      title:
+                        airports.length < FIND_LIMIT
+                          ? countOf(airports.length, "airport")
+                          : "Best matches",
+                      rows: airports,
+                    },
                   ]
-                    .filter(Boolean)
-                    .join(" · ")}
-                  onOpen={open}
-                  {...edges}
+                : []
+            }
+            resetOn={searched}
+            renderRow={(airport, edges) => (
+              <AirportRow
+                airport={airport}
+                detail={[
+                  airport.iata,
+                  TYPE_NAMES[airport.type],
+                  placeOf(airport),
+                ]
+                  .filter(Boolean)
+                  .join(" · ")}
+                onOpen={open}
+                {...edges}
+              />
+            )}
+            ListEmptyComponent={
+              searched === "" ? (
+                <StatusView
+                  icon="airport"
+                  title="Which airport?"
+                  detail="Type an ICAO, IATA, local or former code, a name or a city."
                 />
-              )}
-              ListEmptyComponent={
-                searched === "" ? (
-                  <StatusView
-                    icon="airport"
-                    title="Which airport?"
-                    detail="Type an ICAO, IATA, local or former code, a name or a city."
-                  />
-                ) : (
-                  <StatusView
-                    icon="airplane-search"
-                    title="No airports match"
-                    detail="Closed airports and the smallest strips are left out."
-                  />
-                )
-              }
-            />
-          )}
-        </Loaded>
-      </View>
+              ) : (
+                <StatusView
+                  icon="airplane-search"
+                  title="No airports match"
+                  detail="Closed airports and the smallest strips are left out."
+                />
+              )
+            }
+          />
+        )}
+      </Loaded>
     </View>
   );
 };

@@ -3,13 +3,16 @@ import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 import Loaded from "../../components/common/Loaded";
+import { useSettings } from "../../components/context/SettingsProvider";
 import { useShownPlan } from "../../components/hooks/useShownPlan";
+import LocationBanner from "../../components/Map/LocationBanner";
 import { useLayoutStyles } from "../../styles/common/layoutStyles";
 import { loadCamera } from "../../utils/device/cameraStorage";
 import type { Size } from "../../utils/geo/viewport";
 import type { Waypoint } from "../../utils/plans/plan";
 import AirportMap from "./AirportMap";
 import type { MapParams } from "./useCameraTargets";
+import { usePosition } from "./usePosition";
 
 const NO_WAYPOINTS: Waypoint[] = [];
 
@@ -24,6 +27,10 @@ const MapScreen = ({
     queryFn: loadCamera,
     gcTime: 0,
   }).data;
+  const location = usePosition();
+  // A pilot who measures from the map's centre has no use for the banner, until they ask for their position.
+  const needsPosition =
+    useSettings().nearbyOrigin === "device" || location.retried;
   const [room, setRoom] = useState<Size | null>(null);
 
   const measure = ({
@@ -36,20 +43,26 @@ const MapScreen = ({
   };
 
   return (
-    <View testID="map-room" style={layout.page} onLayout={measure}>
-      <Loaded query={plan} subject="the map">
-        {(shown) =>
-          room &&
-          lastCamera !== undefined && (
-            <AirportMap
-              params={params}
-              lastCamera={lastCamera}
-              waypoints={shown?.waypoints ?? NO_WAYPOINTS}
-              room={room}
-            />
-          )
-        }
-      </Loaded>
+    <View style={layout.page}>
+      {location.problem && needsPosition && (
+        <LocationBanner problem={location.problem} onRetry={location.retry} />
+      )}
+      <View testID="map-room" style={layout.fill} onLayout={measure}>
+        <Loaded query={plan} subject="the map">
+          {(shown) =>
+            room &&
+            lastCamera !== undefined && (
+              <AirportMap
+                params={params}
+                lastCamera={lastCamera}
+                waypoints={shown?.waypoints ?? NO_WAYPOINTS}
+                location={location}
+                room={room}
+              />
+            )
+          }
+        </Loaded>
+      </View>
     </View>
   );
 };

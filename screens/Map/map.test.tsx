@@ -30,7 +30,7 @@ const FIX_PATIENCE_MS = 15000;
 const KSFO = [37.62, -122.375];
 const EGLL = [51.471, -0.46];
 const NFFN = [-17.762, 177.438];
-const nearbyRows = () => labels(/ NM, \d{3}°T/);
+const nearbyRows = () => labels(/ NM, .*\d{3}°T$/);
 const expectNearest = (icao) =>
   waitFor(() => expect(nearbyRows()[0]).toMatch(new RegExp(`^${icao},`)));
 const pause = (ms) =>
@@ -45,7 +45,7 @@ test("check 11: Nearby lists 20 airports by distance, and a tap shows the runway
   location.allowAt(37.6, -122.38);
   await start();
   await expectCentre(37.6, -122.38);
-  await press("Nearby");
+  await press(/^Nearby/);
   await expectNearest("KSFO");
   const distances = nearbyRows().map((label) =>
     Number(/([\d.]+) NM/.exec(label)[1]),
@@ -69,7 +69,7 @@ test("check 11: Nearby lists 20 airports by distance, and a tap shows the runway
 test("Nearby follows the device, which is watched only while the map is in front", async () => {
   location.allowAt(...KSFO);
   await start();
-  await press("Nearby");
+  await press(/^Nearby/);
   await expectNearest("KSFO");
   await act(() => location.allowAt(...EGLL));
   await expectNearest("EGLL");
@@ -90,14 +90,14 @@ test("without permission it opens on the last region, and Map centre works and i
   await see("Nearby needs location");
   await pan(...EGLL, 9);
   await markerNear(...EGLL);
-  await press("Nearby");
+  await press(/^Nearby/);
   await choose("Map centre");
   await expectNearest("EGLL");
 
   await relaunch();
   await openMap();
   await expectCentre(...EGLL);
-  await press("Nearby");
+  await press(/^Nearby/);
   await expectNearest("EGLL");
 });
 
@@ -322,5 +322,5 @@ test("on a tablet Nearby is an open panel", async () => {
   location.allowAt(...KSFO);
   await start();
   await expectNearest("KSFO");
-  expect(screen.queryByRole("button", { name: "Nearby" })).toBeNull();
+  expect(screen.queryByRole("button", { name: /^Nearby/ })).toBeNull();
 });

@@ -12,13 +12,14 @@ interface Position {
   problem: LocationProblem | null;
   /** Starts over, asking for permission again if need be. */
   retry: () => void;
+  retried: boolean;
 }
 
 /** The device's position, watched only while the map is in front. */
 const usePosition = (): Position => {
   const focused = useIsFocused();
   const active = useAppActive();
-  const [state, setState] = useState<Omit<Position, "retry">>({
+  const [state, setState] = useState<Pick<Position, "position" | "problem">>({
     position: null,
     problem: null,
   });
@@ -43,7 +44,12 @@ const usePosition = (): Position => {
     });
   }, [focused, active, attempt]);
 
-  return { ...state, retry: () => setAttempt(attempt + 1) };
+  return {
+    ...state,
+    retry: () => setAttempt(attempt + 1),
+    retried: attempt > 0,
+  };
 };
 
 export { usePosition };
+export type { Position };

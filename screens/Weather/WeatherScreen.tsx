@@ -32,8 +32,10 @@ const WeatherScreen = ({
     params,
     icao: params?.icao ?? recentIcao[0],
   });
-  if (shown.params !== params)
+  if (shown.params !== params) {
     setShown({ params, icao: params?.icao ?? shown.icao });
+    setInvalid(false);
+  }
   const { icao } = shown;
   const { weather, refreshing, refresh } = useWeather(icao);
 

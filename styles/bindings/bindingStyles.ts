@@ -4,8 +4,21 @@ import { FONT, RADIUS, SPACE } from "../theme";
 const useBindingStyles = defineStyles(({ palette, text }) => ({
   selectors: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   simulators: { flexGrow: 4 },
-  action: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
-  actionText: text.body,
+  row: {
+    flexDirection: "column",
+    alignItems: "stretch",
+    justifyContent: "center",
+    gap: 0,
+    paddingVertical: SPACE.xs + 1,
+  },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  action: { ...text.body, flex: 1 },
+  notes: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.sm,
+  },
   note: text.caption,
   match: { backgroundColor: palette.highlight },
   caps: {

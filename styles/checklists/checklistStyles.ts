@@ -6,7 +6,6 @@ const useChecklistStyles = defineStyles(({ palette, text }) => ({
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "flex-end",
     alignItems: "baseline",
     columnGap: SPACE.xs,
   },
@@ -14,11 +13,16 @@ const useChecklistStyles = defineStyles(({ palette, text }) => ({
   leader: {
     flexGrow: 1,
     minWidth: SPACE.md,
-    borderBottomWidth: 2,
+    borderBottomWidth: 1,
     borderStyle: "dotted",
-    borderColor: palette.line,
+    borderColor: palette.border,
   },
-  response: { ...text.strong, flexShrink: 1, textAlign: "right" },
+  response: {
+    ...text.strong,
+    flexShrink: 1,
+    marginLeft: "auto",
+    textAlign: "right",
+  },
   done: { color: palette.muted },
   box: {
     pointerEvents: "none",

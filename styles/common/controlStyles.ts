@@ -61,6 +61,8 @@ const useControlStyles = defineStyles(
       paddingHorizontal: SPACE.sm,
       borderRadius: RADIUS.button,
       backgroundColor: palette.raised,
+      borderWidth: 1,
+      borderColor: palette.line,
     },
     chipRow: { gap: SPACE.xs },
     choiceLabel: {

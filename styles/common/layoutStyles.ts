@@ -69,7 +69,12 @@ const useLayoutStyles = defineStyles(
       columnGap: SPACE.md,
     },
     factName: { ...text.body, color: palette.muted },
-    factValue: { ...text.strong, flexShrink: 1 },
+    factValue: {
+      ...text.strong,
+      flexShrink: 1,
+      marginLeft: "auto",
+      textAlign: "right",
+    },
     status: {
       flexGrow: 1,
       alignItems: "center",

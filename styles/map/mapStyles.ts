@@ -43,6 +43,7 @@ const useMapStyles = defineStyles(({ palette, text, card, wide, dark }) => ({
     borderColor: dark ? palette.border : palette.line,
   },
   banner: { maxWidth: 480 },
+  strip: { borderRadius: 0, paddingVertical: SPACE.xs, paddingLeft: SPACE.md },
   crosshair: {
     ...StyleSheet.absoluteFill,
     alignItems: "center",
@@ -87,8 +88,6 @@ const useMapStyles = defineStyles(({ palette, text, card, wide, dark }) => ({
   panelTitle: { padding: SPACE.md },
   origins: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   listMessage: { ...text.body, padding: SPACE.md },
-  figures: { alignItems: "flex-end" },
-  bearing: { flexDirection: "row", alignItems: "center", gap: 2 },
   diagram: { alignSelf: "center" },
   runway: {
     position: "absolute",

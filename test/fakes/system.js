@@ -2,9 +2,11 @@ const { createEmitter } = require("./emitter");
 const { disk } = require("./fileSystem");
 const { recogniser } = require("./speech");
 
+const launcher = createEmitter();
 const quickActions = {
   __esModule: true,
-  ...createEmitter(),
+  addListener: (listener) => launcher.addListener("tap", listener),
+  tap: (id) => launcher.emit("tap", { id }),
   initial: undefined,
   setItems: jest.fn(async () => undefined),
 };

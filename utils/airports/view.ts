@@ -96,4 +96,4 @@ const airportsInView = async (
 };
 
 export { airportsInView, BUBBLE_SIZE };
-export type { AirportView, Cluster };
+export type { AirportView };

@@ -99,4 +99,3 @@ const createBindingSearch = (
 };
 
 export { createBindingSearch };
-export type { BindingSearch, SearchResult };

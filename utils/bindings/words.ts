@@ -64,4 +64,3 @@ const isSlipOf = (
 };
 
 export { asDigits, isSlipOf, splitWords, stem };
-export type { Word };

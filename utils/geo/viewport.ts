@@ -105,7 +105,8 @@ const wholeWorld = ({ width }: Pick<Size, "width">): Camera => ({
   zoom: zoomFor(width),
 });
 
-const FIT_MARGIN = 56;
+// Clear of the buttons that float over the map.
+const FIT_MARGIN = { width: 64, height: 88 };
 
 /** The closest view that shows all the points. To cross 180°, their longitudes run on past it. */
 const fitCamera = (
@@ -121,12 +122,12 @@ const fitCamera = (
     north = Math.max(north, lat);
   }
   const [top, bottom] = [worldY(north), worldY(south)];
-  const room = (side: number): number =>
-    Math.max(side / 2, side - 2 * FIT_MARGIN);
+  const room = (side: keyof Size): number =>
+    Math.max(size[side] / 3, size[side] - 2 * FIT_MARGIN[side]);
   const zoom = zoomFor(
     Math.min(
-      (room(size.width) * 360) / (east - west),
-      room(size.height) / (bottom - top),
+      (room("width") * 360) / (east - west),
+      room("height") / (bottom - top),
     ),
   );
   return {
