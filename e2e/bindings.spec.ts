@@ -39,7 +39,11 @@ test("a new search shows its best match even after scrolling, and a huge paste d
 }) => {
   await button(page, /^Rudder left/).hover();
   await page.mouse.wheel(0, 5000);
-  await field(page, "Search bindings").fill("view");
+  await expect(button(page, /^Rudder left/)).toHaveCount(0);
+  await field(page, "Search bindings").pressSequentially("view", {
+    delay: 150,
+  });
+  await expect(field(page, "Search bindings")).toHaveValue("view");
   await expect(page.getByRole("heading", { name: "Views" })).toBeInViewport();
   await field(page, "Search bindings").fill("(🛩️\\'".repeat(2000));
   await see(page, "No bindings match");

@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from "@shopify/flash-list";
 import { type ReactElement, useLayoutEffect, useMemo, useRef } from "react";
-import { Text, View } from "react-native";
+import { Platform, Text, View } from "react-native";
 import { useLayoutStyles } from "../../styles/common/layoutStyles";
 import type { Group } from "../../utils/text/groups";
 import type { RowEdges } from "./ListRow";
@@ -72,7 +72,8 @@ const GroupedList = <Row,>({
       {...parts}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // In a browser any scroll, even the return to the top, would take the focus from the search field.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={layout.list}
     />
   );

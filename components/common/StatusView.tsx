@@ -22,7 +22,7 @@ const StatusView = ({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+
       contentContainerStyle={layout.status}
     >
       <Glyph name={icon} size="large" />

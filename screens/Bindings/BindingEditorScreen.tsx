@@ -81,7 +81,13 @@ const BindingEditorScreen = ({
 
   const save = (): void => {
     setAttempted(true);
-    if (value) void finish(() => writes.save(value, editing?.id));
+    if (!value) return;
+    void finish(async () => {
+      await writes.save(value, editing?.id);
+      // A new or moved row may be far down the list, or in another simulator's.
+      if (value.sim !== editing?.sim || value.category !== editing.category)
+        tell(`Saved under ${value.category} in ${SIMULATORS[value.sim]}`);
+    });
   };
 
   const remove = (binding: KeyBinding): Promise<void> =>

@@ -38,7 +38,7 @@ const WEIGHT = {
   alias: 0.8,
   category: 0.6,
   keys: 0.5,
-  inCategoryToo: 0.12,
+  inCategoryToo: 0.2,
 };
 const LONGEST_PHRASE = 3;
 const SHORTEST_ALIAS_PREFIX = 3;

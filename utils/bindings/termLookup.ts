@@ -54,6 +54,10 @@ const findTerms = (
   return matches;
 };
 
+/** Short words, and short abbreviations above all, have too many neighbours. */
+const allowsSlip = ({ text, shortestPrefix }: Term): boolean =>
+  text.length > (shortestPrefix === 1 ? 3 : 4);
+
 /** The terms one letter away from a word. A word that pilots really use is no slip. */
 const findSlips = (
   { termsByStem, sortedTerms }: SearchIndex,
@@ -78,8 +82,7 @@ const findSlips = (
   ) {
     const term = sortedTerms[at];
     const { text } = term;
-    // Short words have too many neighbours: three letters may only be missing a fourth.
-    if (text.length < 4 || text.length < typed.length - 2) continue;
+    if (!allowsSlip(term) || text.length < typed.length - 2) continue;
     if (
       text[1] !== typed[1] &&
       text[1] !== typed[2] &&
@@ -106,9 +109,8 @@ const findSlips = (
   for (const letter of "abcdefghijklmnopqrstuvwxyz")
     respelt.push(letter + rest, letter + typed);
   for (const word of respelt) {
-    if (word.length > 3)
-      for (const term of termsByStem.get(stem(word)) ?? [])
-        matches.push({ term, quality: QUALITY.slip });
+    for (const term of termsByStem.get(stem(word)) ?? [])
+      if (allowsSlip(term)) matches.push({ term, quality: QUALITY.slip });
   }
   return matches;
 };

@@ -21,10 +21,18 @@ const LONGEST_JOIN = 4;
 const PHRASE_BONUS = 1.2;
 const OPTIONAL_SHARE = 0.6;
 
+// A word may go unmatched only where the action offers no rival: "flaps 20" means the flaps, but "NAV 2" is not NAV 1.
+const RIVALS = [
+  [/^\d+$/, /^[^\n(]*\d/],
+  [/^(up|down)$/, /^.* (up|down)\b/],
+];
+
+const isNumber = (word: string): boolean => /^\d+$/.test(word);
+
 const needOf = (word: string): Slot["need"] => {
   const { filler, optional, directions } = vocabulary();
   if (filler.has(word)) return "filler";
-  if (directions.has(word)) return "direction";
+  if (directions.has(word) || isNumber(word)) return "direction";
   return optional.has(stem(word)) ? "optional" : "required";
 };
 
@@ -69,13 +77,13 @@ const readSlots = (index: SearchIndex, folded: string): Slot[] => {
       for (const { term, quality } of matches) {
         for (let at = first; at <= last; at++)
           slots[at].matches.push({ term, quality: quality * PHRASE_BONUS });
-        // Two weak words can make a strong one: "push back".
+        // Weak words can be halves of a strong one: "push back", "jet way".
         if (
           term.shortestPrefix === 1 &&
           quality === 1 &&
-          slots[first].need === "optional"
+          slots[first].need !== "filler"
         )
-          slots[first].need = "required";
+          slots[first].need = slots[last].need = "required";
       }
     }
   });
@@ -156,7 +164,15 @@ const matchWords = (
     const canRelax =
       strict.rows.length === 0 &&
       slots.some(({ need }) => need === "direction");
-    return canRelax ? scoreRows(index.texts.length, slots, isRequired) : strict;
+    if (!canRelax) return strict;
+    const relaxed = scoreRows(index.texts.length, slots, isRequired);
+    for (const [asked, rival] of RIVALS) {
+      if (slots.some(({ word }) => asked.test(word)))
+        relaxed.rows = relaxed.rows.filter(
+          (row) => !rival.test(index.texts[row]),
+        );
+    }
+    return relaxed;
   };
 
   let result = attempt();

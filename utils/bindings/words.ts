@@ -38,7 +38,9 @@ const stem = (word: string): string => {
   if (root.length > 4 && root.endsWith("ies")) return `${root.slice(0, -3)}y`;
   if (root.length > 3 && root.endsWith("s") && !root.endsWith("ss"))
     root = root.slice(0, -1);
-  if (root.length > 6 && root.endsWith("ing")) return root.slice(0, -3);
+  // To a pilot, a heading has nothing to do with a head.
+  if (root.length > 6 && root.endsWith("ing") && !root.endsWith("heading"))
+    return root.slice(0, -3);
   return root.length > 4 && root.endsWith("e") ? root.slice(0, -1) : root;
 };
 

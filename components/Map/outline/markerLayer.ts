@@ -4,6 +4,7 @@ import {
   layerOf,
   type MapMarker,
   MARKER_SIZES,
+  type MarkerShape,
 } from "../../../utils/airports/markers";
 import { lonNear } from "../../../utils/geo/sphere";
 
@@ -16,36 +17,37 @@ interface MarkerLayer {
 // More than any screen is high, since Leaflet adds a marker's y to its z-index.
 const LAYER_STEP = 10000;
 
-const drawings = new Map<string, Element>();
+const blanks = new Map<MarkerShape, HTMLElement>();
 
-/** Parsing SVG is the slow part of adding a marker, so each shape is parsed once and cloned. */
-const drawingOf = ({ shape, text }: MapMarker): Node => {
-  const count = shape === "cluster" ? text : "";
-  let drawing = drawings.get(shape);
-  if (!drawing) {
-    drawing = document.createElement("div");
-    drawing.innerHTML = markerSvg(shape, count);
-    if (!count) drawings.set(shape, drawing);
+/** One element with a background costs far less than inline SVG, when 500 come and go. Each shape's is made once. */
+const blankFor = (shape: MarkerShape): HTMLElement => {
+  let blank = blanks.get(shape);
+  if (!blank) {
+    const size = MARKER_SIZES[shape];
+    blank = L.DomUtil.create("div", "leaflet-marker-icon outline-marker");
+    blank.dataset.shape = shape;
+    blank.style.cssText = `width: ${size}px; height: ${size}px; margin: ${-size / 2}px`;
+    if (shape !== "cluster")
+      blank.style.backgroundImage = `url("data:image/svg+xml,${encodeURIComponent(markerSvg(shape))}")`;
+    blanks.set(shape, blank);
   }
-  return drawing.cloneNode(true);
+  return blank;
 };
 
-const iconFor = (marker: MapMarker): L.DivIcon => {
-  const { shape, text, label } = marker;
-  const element = drawingOf(marker) as HTMLElement;
-  element.dataset.shape = shape;
+const elementFor = ({ shape, text, label }: MapMarker): HTMLElement => {
+  const element = blankFor(shape).cloneNode() as HTMLElement;
   element.dataset.text = text;
+  if (shape === "cluster") element.innerHTML = markerSvg(shape, text);
   if (label) {
-    const caption = element.appendChild(document.createElement("span"));
+    const caption = L.DomUtil.create("span", "", element);
     caption.textContent = text;
     caption.style.margin = `${label.y}px 0 0 ${label.x}px`;
   }
-  return L.divIcon({
-    html: element,
-    className: "outline-marker",
-    iconSize: [MARKER_SIZES[shape], MARKER_SIZES[shape]],
-  });
+  return element;
 };
+
+const iconFor = (marker: MapMarker): L.DivIcon =>
+  Object.assign(new L.DivIcon(), { createIcon: () => elementFor(marker) });
 
 const looksTheSame = (a: MapMarker, b: MapMarker): boolean =>
   a.shape === b.shape &&
