@@ -53,9 +53,9 @@ const paperColors = (dark: boolean, palette: Palette): MD3Theme["colors"] => ({
   outline: palette.border,
   outlineVariant: palette.line,
   error: palette.danger,
-  inverseSurface: palettes.dark.raised,
-  inverseOnSurface: palettes.dark.text,
-  inversePrimary: palettes.dark.onBlueTint,
+  inverseSurface: palettes[dark ? "light" : "dark"].raised,
+  inverseOnSurface: palettes[dark ? "light" : "dark"].text,
+  inversePrimary: palettes[dark ? "light" : "dark"].onBlueTint,
   backdrop: `rgba(0, 0, 0, ${dark ? 0.7 : 0.45})`,
   elevation: {
     level0: "transparent",
