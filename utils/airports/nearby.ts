@@ -2,6 +2,7 @@ import { readAirportsById } from "../database/airportQueries";
 import { nearestPoints } from "../database/mapQueries";
 import type { Sql } from "../database/sql";
 import { boxAround } from "../geo/box";
+import { clamp } from "../geo/mercator";
 import {
   bearingDeg,
   distanceNm,
@@ -18,7 +19,8 @@ interface NearbyAirport extends Airport {
 
 const NEARBY_COUNT = 20;
 const FIRST_RADIUS_NM = 40;
-const GROWTH = 1.6;
+// An empty circle, as in mid-ocean, cost next to nothing and can grow faster.
+const GROWTH = { empty: 2.5, short: 1.5 };
 const HALF_WAY_ROUND_NM = Math.PI * EARTH_RADIUS_NM;
 // Covers the rounding of the stored vectors.
 const SLACK_NM = 0.001;
@@ -29,16 +31,17 @@ const nearbyAirports = async (
   origin: LatLon,
 ): Promise<NearbyAirport[]> => {
   let ids: number[] = [];
-  for (
-    let radius = FIRST_RADIUS_NM;
-    ids.length < NEARBY_COUNT && radius < HALF_WAY_ROUND_NM * GROWTH;
-    radius *= GROWTH
-  ) {
-    const reach = Math.min(radius, HALF_WAY_ROUND_NM);
-    const chord = 2 * Math.sin(reach / EARTH_RADIUS_NM / 2);
+  let radius = 0;
+  while (ids.length < NEARBY_COUNT && radius < HALF_WAY_ROUND_NM) {
+    radius = clamp(
+      radius * (ids.length === 0 ? GROWTH.empty : GROWTH.short),
+      FIRST_RADIUS_NM,
+      HALF_WAY_ROUND_NM,
+    );
+    const chord = 2 * Math.sin(radius / EARTH_RADIUS_NM / 2);
     ids = await nearestPoints(
       sql,
-      boxAround(origin, reach + SLACK_NM),
+      boxAround(origin, radius + SLACK_NM),
       unitVector(origin),
       chord,
       NEARBY_COUNT,

@@ -166,3 +166,34 @@ test("any text gives each row at most once, and highlighting keeps every charact
     { seed: 2, numRuns: 500 },
   );
 });
+
+test("one wrong, missing, extra or swapped letter anywhere in a word still finds it", () => {
+  const missed = [
+    "throttle",
+    "spoilers",
+    "autopilot",
+    "mixture",
+    "rudder",
+    "pushback",
+    "altimeter",
+    "elevator",
+  ].flatMap((word) =>
+    [...word]
+      .flatMap((letter, at) => {
+        const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+        return [
+          `${before}q${after}`,
+          before + after,
+          `${before}q${letter}${after}`,
+          before + after.slice(0, 1) + letter + after.slice(1),
+        ];
+      })
+      .filter(
+        (slip) =>
+          !actions("fsx", slip)
+            .slice(0, 3)
+            .some((action) => action.toLowerCase().includes(word)),
+      ),
+  );
+  expect(missed).toEqual([]);
+});

@@ -4,7 +4,7 @@ import { oneLine } from "../text/lineRule";
 import type { KeyBinding } from "./binding";
 import { type Highlighter, highlighterFor, NO_HIGHLIGHTS } from "./highlight";
 import { matchKeys } from "./keySearch";
-import { buildIndex, type SearchIndex } from "./searchIndex";
+import { buildIndex, type SearchIndex, TIER } from "./searchIndex";
 import { matchWords } from "./wordSearch";
 
 interface SearchResult {
@@ -21,9 +21,7 @@ interface BindingSearch {
 
 const LONGEST_SEARCH = 200;
 
-// Each tier outranks any score within the tiers below it.
-const TIER = { exactKeys: 4000, words: 2000, flying: 1000, substring: 1 };
-const SCORE_STEPS = 1000;
+const SCORE_STEPS = 10000;
 
 const byCategory = (bindings: readonly KeyBinding[]): Group<KeyBinding>[] =>
   groupRows(bindings, ({ category }) => category);
@@ -48,37 +46,37 @@ const createBindingSearch = (
     if (folded === "") return everything;
 
     const index = prepare();
-    const { texts, prominence } = index;
-    const scores = new Float64Array(count);
-    const found: number[] = [];
-    const award = (row: number, score: number): void => {
-      if (scores[row] === 0) found.push(row);
-      scores[row] += score;
-    };
-
-    for (let row = 0; row < count; row++)
-      if (texts[row].includes(folded)) award(row, TIER.substring);
+    const { standing } = index;
+    const found = index.rowsWith(folded);
     const keys = matchKeys(index, folded);
-    keys.rows.forEach((row, place) =>
-      award(row, TIER.exactKeys + keys.rows.length - place),
-    );
     const words = keys.onlyKeys
       ? null
-      : matchWords(index, folded, found.length === 0);
-    words?.rows.forEach((row) => {
-      if (scores[row] < TIER.exactKeys)
-        award(row, TIER.words + 10 * words.scores[row]);
+      : matchWords(index, folded, found.length + keys.rows.length === 0);
+
+    const scores = new Float64Array(count);
+    for (let at = 0; at < found.length; at++)
+      scores[found[at]] = TIER.substring;
+    if (words) {
+      const { rows, scores: wordScores } = words;
+      for (let at = 0; at < rows.length; at++) {
+        const row = rows[at];
+        if (scores[row] === 0) found.push(row);
+        scores[row] += TIER.words + wordScores[row];
+      }
+    }
+    keys.rows.forEach((row, place) => {
+      if (scores[row] === 0) found.push(row);
+      scores[row] =
+        TIER.exactKeys + (keys.rows.length - place) / keys.rows.length;
     });
 
     // Packing score and row into one number lets a typed array sort natively, with no comparator.
     const ranks = new Float64Array(found.length);
     for (let at = 0; at < found.length; at++) {
       const row = found[at];
-      const score =
-        scores[row] +
-        10 * prominence[row] +
-        (bindings[row].mode === "main" ? TIER.flying : 0);
-      ranks[at] = ((score * SCORE_STEPS) | 0) * count + (count - 1 - row);
+      ranks[at] =
+        (((scores[row] + standing[row]) * SCORE_STEPS) | 0) * count +
+        (count - 1 - row);
     }
     ranks.sort();
     const ranked: KeyBinding[] = [];

@@ -1,6 +1,7 @@
 import { fold } from "../text/fold";
 import type { KeyBinding } from "./binding";
 import { keySignature } from "./keys";
+import { createSubstringFinder } from "./substrings";
 import { vocabulary } from "./vocabulary";
 import { splitWords, stem } from "./words";
 
@@ -23,15 +24,21 @@ interface Mention {
 }
 
 interface SearchIndex {
-  /** Each row's folded action, keys and category. */
-  texts: string[];
-  /** What ranks rows that match equally well: short actions, and early places in the list. */
-  prominence: number[];
+  /** Each row's folded action. */
+  actions: string[];
+  /** The rows whose folded action, keys or category hold a text. */
+  rowsWith: (part: string) => number[];
+  /** What ranks rows that match equally well: flying keys, then short actions and early places in the list. */
+  standing: number[];
   rowsByKeys: Map<string, number[]>;
   termsByStem: Map<string, Term[]>;
   sortedTerms: Term[];
+  /** The few of them that one or two letters can find. */
+  sortedWords: Term[];
 }
 
+/** Each tier outranks any score within the tiers below it. */
+const TIER = { exactKeys: 400, words: 200, flying: 100, substring: 0.1 };
 const WEIGHT = {
   leading: 1.05,
   bracketed: 0.98,
@@ -118,12 +125,15 @@ const essentialWordCount = (action: string): number => {
 
 const buildIndex = (bindings: readonly KeyBinding[]): SearchIndex => {
   const terms = new Map<string, Term>();
-  const index: SearchIndex = {
-    texts: [],
-    prominence: [],
+  const texts: string[] = [];
+  const index: Pick<
+    SearchIndex,
+    "actions" | "standing" | "rowsByKeys" | "termsByStem"
+  > = {
+    actions: [],
+    standing: [],
     rowsByKeys: new Map(),
     termsByStem: new Map(),
-    sortedTerms: [],
   };
   const categories = new Map<string, Mention[]>();
 
@@ -173,20 +183,30 @@ const buildIndex = (bindings: readonly KeyBinding[]): SearchIndex => {
         );
     }
 
-    index.texts.push(`${action}\n${keys}\n${category}`);
+    index.actions.push(action);
+    texts.push(`${action}\n${keys}\n${category}`);
     const earliness = binding.builtIn ? 1 - row / bindings.length : 1;
-    index.prominence.push(
-      0.36 / (1 + Math.max(1, essentialWordCount(action))) + 0.2 * earliness,
+    index.standing.push(
+      (binding.mode === "main" ? TIER.flying : 0) +
+        0.36 / (1 + Math.max(1, essentialWordCount(action))) +
+        0.2 * earliness,
     );
     append(index.rowsByKeys, keySignature(binding.keys), row);
   });
 
   // A space sorts before every letter, so the ids sort as their texts do.
-  index.sortedTerms = [...terms.keys()]
+  const sortedTerms = [...terms.keys()]
     .sort()
     .map((id) => terms.get(id) as Term);
-  return index;
+  return {
+    ...index,
+    rowsWith: createSubstringFinder(texts),
+    sortedTerms,
+    sortedWords: sortedTerms.filter(
+      ({ shortestPrefix }) => shortestPrefix < SHORTEST_ALIAS_PREFIX,
+    ),
+  };
 };
 
-export { buildIndex, mentionsIn };
+export { buildIndex, mentionsIn, SHORTEST_ALIAS_PREFIX, TIER };
 export type { SearchIndex, Term };

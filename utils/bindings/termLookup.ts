@@ -1,4 +1,8 @@
-import type { SearchIndex, Term } from "./searchIndex";
+import {
+  type SearchIndex,
+  SHORTEST_ALIAS_PREFIX,
+  type Term,
+} from "./searchIndex";
 import { vocabulary } from "./vocabulary";
 import { isSlipOf, stem } from "./words";
 
@@ -29,25 +33,25 @@ const firstFrom = (terms: readonly Term[], text: string): number => {
 
 /** The terms that are this text, a plural or singular of it, or, if allowed, start with it. */
 const findTerms = (
-  { termsByStem, sortedTerms }: SearchIndex,
+  index: SearchIndex,
   text: string,
   asPrefix: boolean,
 ): TermMatch[] => {
   const root = stem(text);
-  const matches: TermMatch[] = [];
-  for (const term of termsByStem.get(root) ?? []) {
-    matches.push({
+  const matches =
+    index.termsByStem.get(root)?.map((term) => ({
       term,
       quality: term.text === text ? QUALITY.exact : QUALITY.inflected,
-    });
-  }
+    })) ?? [];
   if (!asPrefix || vocabulary().complete.has(root)) return matches;
+  const terms =
+    text.length < SHORTEST_ALIAS_PREFIX ? index.sortedWords : index.sortedTerms;
   for (
-    let at = firstFrom(sortedTerms, text);
-    at < sortedTerms.length && sortedTerms[at].text.startsWith(text);
+    let at = firstFrom(terms, text);
+    at < terms.length && terms[at].text.startsWith(text);
     at++
   ) {
-    const term = sortedTerms[at];
+    const term = terms[at];
     if (text.length >= term.shortestPrefix)
       matches.push({ term, quality: QUALITY.prefix });
   }
@@ -74,22 +78,26 @@ const findSlips = (
   const matches: TermMatch[] = [];
   const unfinished = typed.length >= SHORTEST_UNFINISHED_SLIP;
 
+  const [initial, second, third] = typed;
   // A later slip leaves the first letter as it is.
   for (
-    let at = firstFrom(sortedTerms, typed[0]);
-    at < sortedTerms.length && sortedTerms[at].text[0] === typed[0];
+    let at = firstFrom(sortedTerms, initial),
+      end = firstFrom(sortedTerms, `${initial}\uffff`);
+    at < end;
     at++
   ) {
     const term = sortedTerms[at];
     const { text } = term;
-    if (!allowsSlip(term) || text.length < typed.length - 2) continue;
+
+    // One slip cannot move both of the next two letters out of reach.
     if (
-      text[1] !== typed[1] &&
-      text[1] !== typed[2] &&
-      text[2] !== typed[1] &&
-      text[2] !== typed[2]
+      text[1] !== second &&
+      text[1] !== third &&
+      text[2] !== second &&
+      text[2] !== third
     )
       continue;
+    if (!allowsSlip(term) || text.length < typed.length - 2) continue;
     if (
       isSlipOf(typed, text, false) ||
       (root.length > 3 && isSlipOf(root, text, false))
@@ -104,13 +112,17 @@ const findSlips = (
   }
 
   if (typed.length < 4) return matches;
-  const rest = typed.slice(1);
-  const respelt = [rest, typed[1] + typed[0] + typed.slice(2)];
+  const rest = root.slice(1);
+  // An ending may drop only once the missing first letter is back: "rake" for "brake".
+  const longer = stem(` ${typed}`).slice(1);
+  const respelt = [stem(typed.slice(1)), second + initial + root.slice(2)];
   for (const letter of "abcdefghijklmnopqrstuvwxyz")
-    respelt.push(letter + rest, letter + typed);
+    respelt.push(letter + rest, letter + longer);
   for (const word of respelt) {
-    for (const term of termsByStem.get(stem(word)) ?? [])
-      if (allowsSlip(term)) matches.push({ term, quality: QUALITY.slip });
+    const terms = termsByStem.get(word);
+    if (terms)
+      for (const term of terms)
+        if (allowsSlip(term)) matches.push({ term, quality: QUALITY.slip });
   }
   return matches;
 };

@@ -20,6 +20,8 @@ interface Vocabulary {
   optional: Set<string>;
   /** Words that a row needs unless no row has them, as in "bring up the map". */
   directions: Set<string>;
+  /** The filler and optional words, each after a space, for telling whether a text starts one. */
+  ignorable: string;
   /** Words that open a remark, as in "push back from the gate". */
   asides: Set<string>;
   /** Stems of real cockpit words, which are never read as the start of another word. */
@@ -62,6 +64,7 @@ const readVocabulary = (): Vocabulary => {
     filler: new Set(toWords(data.filler)),
     optional: new Set(toWords(data.optional).map(stem)),
     directions: new Set(toWords(data.directions)),
+    ignorable: ["", "the", ...data.filler, ...data.optional].join(" "),
     asides: new Set(toWords(data.asides)),
     complete,
     known,

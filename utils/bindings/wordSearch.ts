@@ -18,16 +18,18 @@ interface WordMatches {
 }
 
 const LONGEST_JOIN = 4;
+const NO_SCORES = new Float32Array();
 const PHRASE_BONUS = 1.2;
 const OPTIONAL_SHARE = 0.6;
 
 // A word may go unmatched only where the action offers no rival: "flaps 20" means the flaps, but "NAV 2" is not NAV 1.
 const RIVALS = [
-  [/^\d+$/, /^[^\n(]*\d/],
-  [/^(up|down)$/, /^.* (up|down)\b/],
+  [/^\d+$/, /^[^(]*\d/],
+  [/^(up|down)$/, / (up|down)\b/],
 ];
 
-const isNumber = (word: string): boolean => /^\d+$/.test(word);
+const isNumber = (word: string): boolean =>
+  word[0] <= "9" && /^\d+$/.test(word);
 
 const needOf = (word: string): Slot["need"] => {
   const { filler, optional, directions } = vocabulary();
@@ -102,11 +104,11 @@ const scoreRows = (
   slots: Slot[],
   isNeeded: (slot: Slot) => boolean,
 ): WordMatches => {
-  const scores = new Float32Array(rowCount);
   const needed = slots.filter(isNeeded);
   if (needed.some(({ matches }) => matches.length === 0))
-    return { rows: [], scores, slots };
+    return { rows: [], scores: NO_SCORES, slots };
 
+  const scores = new Float32Array(rowCount);
   let rows: number[] | null = null;
   for (const slot of [
     ...needed,
@@ -119,8 +121,10 @@ const scoreRows = (
       for (let at = 0; at < termRows.length; at++) {
         const row = termRows[at];
         const score = quality * weights[at];
-        if (best[row] === 0) found.push(row);
-        if (score > best[row]) best[row] = score;
+        const before = best[row];
+        if (score <= before) continue;
+        best[row] = score;
+        if (before === 0 && rows === null) found.push(row);
       }
     }
     const share = isNeeded(slot) ? 1 : OPTIONAL_SHARE;
@@ -138,18 +142,14 @@ const isRequiredOrDirection = ({ need }: Slot): boolean =>
 
 /** A closing remark ("flaps down for landing"), or a filler word that is half typed ("gear down ple"). */
 const ignorableTail = (slots: Slot[]): Slot[] => {
-  const { asides, filler, optional } = vocabulary();
+  const { asides, ignorable } = vocabulary();
   const subject = slots.findIndex(isRequired);
   const aside = slots.findIndex(
     ({ word }, at) => at > subject && asides.has(word),
   );
   if (aside >= 0) return slots.slice(aside);
   const last = slots[slots.length - 1];
-  return ["the", ...filler, ...optional].some((word) =>
-    word.startsWith(last.word),
-  )
-    ? [last]
-    : [];
+  return ignorable.includes(` ${last.word}`) ? [last] : [];
 };
 
 /** Matches the words of a search. Each looser reading is tried only when the stricter ones find nothing. */
@@ -160,16 +160,20 @@ const matchWords = (
 ): WordMatches => {
   const slots = readSlots(index, folded);
   const attempt = (): WordMatches => {
-    const strict = scoreRows(index.texts.length, slots, isRequiredOrDirection);
+    const strict = scoreRows(
+      index.actions.length,
+      slots,
+      isRequiredOrDirection,
+    );
     const canRelax =
       strict.rows.length === 0 &&
       slots.some(({ need }) => need === "direction");
     if (!canRelax) return strict;
-    const relaxed = scoreRows(index.texts.length, slots, isRequired);
+    const relaxed = scoreRows(index.actions.length, slots, isRequired);
     for (const [asked, rival] of RIVALS) {
       if (slots.some(({ word }) => asked.test(word)))
         relaxed.rows = relaxed.rows.filter(
-          (row) => !rival.test(index.texts[row]),
+          (row) => !rival.test(index.actions[row]),
         );
     }
     return relaxed;

@@ -34,6 +34,8 @@ const splitWords = (folded: string): Word[] => {
 
 /** What "brake", "brakes" and "braking" have in common. */
 const stem = (word: string): string => {
+  const last = word[word.length - 1];
+  if (last !== "s" && last !== "e" && last !== "g") return word;
   let root = word;
   if (root.length > 4 && root.endsWith("ies")) return `${root.slice(0, -3)}y`;
   if (root.length > 3 && root.endsWith("s") && !root.endsWith("ss"))
