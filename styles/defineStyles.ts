@@ -8,14 +8,13 @@ const defineStyles = <
 >(
   describe: (theme: AppTheme) => Sheet,
 ): (() => Sheet) => {
-  const sheets = new WeakMap<AppTheme["text"], Sheet>();
+  const sheets = new WeakMap<AppTheme, Sheet>();
   return function useStyles(): Sheet {
     const theme = useAppTheme();
-    // Paper hands each caller its own copy of the theme, but the parts are shared.
-    let sheet = sheets.get(theme.text);
+    let sheet = sheets.get(theme);
     if (!sheet) {
       sheet = StyleSheet.create(describe(theme));
-      sheets.set(theme.text, sheet);
+      sheets.set(theme, sheet);
     }
     return sheet;
   };

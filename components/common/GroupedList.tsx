@@ -34,6 +34,9 @@ const toCells = <Row,>(groups: readonly Group<Row>[]): Cell<Row>[] =>
 
 const cellType = (cell: object): string => ("title" in cell ? "title" : "row");
 
+// Each keystroke also redraws the rows beyond the screen, and a browser draws twice as many by default.
+const DRAW_DISTANCE = Platform.OS === "web" ? 150 : undefined;
+
 // Otherwise the list would follow an old row down and hide the new best match.
 const STAY_PUT = { disabled: true };
 
@@ -57,6 +60,7 @@ const GroupedList = <Row,>({
     <FlashList
       ref={list}
       data={cells}
+      drawDistance={DRAW_DISTANCE}
       getItemType={cellType}
       renderItem={({ item }) => (
         <View style={layout.column}>

@@ -8,14 +8,13 @@ import {
 } from "../../../utils/airports/markers";
 import { lonNear } from "../../../utils/geo/sphere";
 
-interface MarkerLayer {
-  show: (markers: readonly MapMarker[]) => void;
-  /** Moves each marker to the copy of the world that is on screen. */
-  follow: () => void;
-}
+type MarkerLayer = (markers: readonly MapMarker[]) => void;
 
-// More than any screen is high, since Leaflet adds a marker's y to its z-index.
-const LAYER_STEP = 10000;
+interface Pin {
+  marker: MapMarker;
+  element: HTMLElement;
+  point?: L.Point;
+}
 
 const blanks = new Map<MarkerShape, HTMLElement>();
 
@@ -24,9 +23,12 @@ const blankFor = (shape: MarkerShape): HTMLElement => {
   let blank = blanks.get(shape);
   if (!blank) {
     const size = MARKER_SIZES[shape];
-    blank = L.DomUtil.create("div", "leaflet-marker-icon outline-marker");
+    blank = L.DomUtil.create(
+      "div",
+      "leaflet-marker-icon leaflet-zoom-animated outline-marker",
+    );
     blank.dataset.shape = shape;
-    blank.style.cssText = `width: ${size}px; height: ${size}px; margin: ${-size / 2}px`;
+    blank.style.cssText = `width: ${size}px; height: ${size}px; margin: ${-size / 2}px; z-index: ${layerOf(shape)}`;
     if (shape !== "cluster")
       blank.style.backgroundImage = `url("data:image/svg+xml,${encodeURIComponent(markerSvg(shape))}")`;
     blanks.set(shape, blank);
@@ -46,54 +48,62 @@ const elementFor = ({ shape, text, label }: MapMarker): HTMLElement => {
   return element;
 };
 
-const iconFor = (marker: MapMarker): L.DivIcon =>
-  Object.assign(new L.DivIcon(), { createIcon: () => elementFor(marker) });
-
 const looksTheSame = (a: MapMarker, b: MapMarker): boolean =>
   a.shape === b.shape &&
   a.text === b.text &&
   a.label?.x === b.label?.x &&
   a.label?.y === b.label?.y;
 
-/** Keeps Leaflet's markers in step with a list, and touches only those that changed. */
+/**
+ * Keeps elements on the map in step with a list, and touches only those that changed. Leaflet's own
+ * markers each subscribe to the map, which is slow by the hundred. Taps pass through to the map.
+ */
 const createMarkerLayer = (map: L.Map): MarkerLayer => {
-  let shown = new Map<string, { marker: MapMarker; pin: L.Marker }>();
-  const placeOf = ({ lat, lon }: MapMarker, centreLon: number): L.LatLng =>
-    L.latLng(lat, lonNear(lon, centreLon));
+  let shown = new Map<string, Pin>();
 
-  const follow = (): void => {
-    const { lng } = map.getCenter();
-    for (const { marker, pin } of shown.values()) {
-      const place = placeOf(marker, lng);
-      if (!place.equals(pin.getLatLng())) pin.setLatLng(place);
+  // The world repeats, and each marker goes on the copy that is nearest the centre.
+  const position = (
+    pins: Iterable<Pin>,
+    centre = map.getCenter(),
+    zoom = map.getZoom(),
+  ): void => {
+    const origin = map
+      .project(centre, zoom)
+      .subtract(map.containerPointToLayerPoint(map.getSize().divideBy(2)));
+    for (const pin of pins) {
+      const point = map
+        .project([pin.marker.lat, lonNear(pin.marker.lon, centre.lng)], zoom)
+        .subtract(origin)
+        .round();
+      if (!pin.point?.equals(point)) L.DomUtil.setPosition(pin.element, point);
+      pin.point = point;
     }
   };
 
-  const show = (markers: readonly MapMarker[]): void => {
-    const { lng } = map.getCenter();
+  map.on("zoom viewreset moveend", () => position(shown.values()));
+  map.on("zoomanim", ({ center, zoom }) =>
+    position(shown.values(), center, zoom),
+  );
+
+  return (markers) => {
     const before = shown;
+    const added: HTMLElement[] = [];
     shown = new Map();
     for (const marker of markers) {
-      const old = before.get(marker.key);
-      const kept =
-        old && looksTheSame(old.marker, marker) ? old.pin : undefined;
-      if (kept) before.delete(marker.key);
-      // Taps go to the map, which passes them up to be resolved.
-      const pin =
-        kept ??
-        L.marker(placeOf(marker, lng), {
-          icon: iconFor(marker),
-          interactive: false,
-          keyboard: false,
-          zIndexOffset: layerOf(marker.shape) * LAYER_STEP,
-        }).addTo(map);
-      shown.set(marker.key, { marker, pin });
+      let pin = before.get(marker.key);
+      if (pin && looksTheSame(pin.marker, marker)) {
+        before.delete(marker.key);
+        pin.marker = marker;
+      } else {
+        pin = { marker, element: elementFor(marker) };
+        added.push(pin.element);
+      }
+      shown.set(marker.key, pin);
     }
-    for (const { pin } of before.values()) pin.remove();
-    follow();
+    position(shown.values());
+    for (const { element } of before.values()) element.remove();
+    map.getPanes().markerPane.append(...added);
   };
-
-  return { show, follow };
 };
 
 export { createMarkerLayer };

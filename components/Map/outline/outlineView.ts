@@ -48,7 +48,7 @@ const createOutlineView = (
   const { lat, lon, zoom } = props().camera;
   map.setView([lat, lon], zoom);
 
-  const markers = createMarkerLayer(map);
+  const showMarkers = createMarkerLayer(map);
   const line = L.polyline([], {
     color: ROUTE_STYLE.color,
     weight: ROUTE_STYLE.width,
@@ -117,7 +117,6 @@ const createOutlineView = (
   map.on("moveend", () => {
     zooming = false;
     if (waitingCamera) return moveTo(waitingCamera);
-    markers.follow();
     drawRoute();
     report();
   });
@@ -127,7 +126,7 @@ const createOutlineView = (
 
   return {
     moveTo,
-    showMarkers: markers.show,
+    showMarkers,
     paint: (colours) => {
       land?.remove();
       land = createLandLayer(colours).addTo(map);
