@@ -22,6 +22,11 @@ const phone = (platform) => {
   delete preset.passWithNoTests;
   return {
     ...preset,
+    // React Native's animation timers outlive a test file, and would each print a warning.
+    testEnvironmentOptions: {
+      ...preset.testEnvironmentOptions,
+      globalsCleanup: "off",
+    },
     transform: {
       ...preset.transform,
       "\\.db$": require.resolve("jest-expo/src/preset/assetFileTransformer.js"),

@@ -3,7 +3,7 @@ import type { SearchIndex } from "./searchIndex";
 import { vocabulary } from "./vocabulary";
 
 interface KeyMatches {
-  /** The rows on exactly these keys, best first. */
+  /** The rows on exactly these keys. */
   rows: number[];
   /** The search can only mean keys, so reading it as words would give near misses. */
   onlyKeys: boolean;

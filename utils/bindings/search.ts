@@ -64,10 +64,9 @@ const createBindingSearch = (
         scores[row] += TIER.words + wordScores[row];
       }
     }
-    keys.rows.forEach((row, place) => {
+    keys.rows.forEach((row) => {
       if (scores[row] === 0) found.push(row);
-      scores[row] =
-        TIER.exactKeys + (keys.rows.length - place) / keys.rows.length;
+      scores[row] = TIER.exactKeys;
     });
 
     // Packing score and row into one number lets a typed array sort natively, with no comparator.

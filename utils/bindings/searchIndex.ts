@@ -185,7 +185,8 @@ const buildIndex = (bindings: readonly KeyBinding[]): SearchIndex => {
 
     index.actions.push(action);
     texts.push(`${action}\n${keys}\n${category}`);
-    const earliness = binding.builtIn ? 1 - row / bindings.length : 1;
+    // The pilot's own rows come last in the list, but first among equal matches.
+    const earliness = binding.builtIn ? 1 - row / bindings.length : 1.6;
     index.standing.push(
       (binding.mode === "main" ? TIER.flying : 0) +
         0.36 / (1 + Math.max(1, essentialWordCount(action))) +
