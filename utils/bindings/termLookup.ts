@@ -105,7 +105,7 @@ const findSlips = (
       matches.push({ term, quality: QUALITY.slip });
     else if (
       unfinished &&
-      term.shortestPrefix <= 3 &&
+      term.shortestPrefix <= SHORTEST_ALIAS_PREFIX &&
       isSlipOf(typed, text, true)
     )
       matches.push({ term, quality: QUALITY.unfinishedSlip });

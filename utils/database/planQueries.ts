@@ -2,28 +2,29 @@ import type { FlightPlan, Waypoint } from "../plans/plan";
 import { insertTuples, readTuples, type Sql } from "./sql";
 import type { UserDatabase } from "./userDatabase";
 
-const selectPlan = async (
-  sql: Sql,
+const readPlan = (
+  database: UserDatabase,
   documentId: string,
-): Promise<FlightPlan | null> => {
-  const [plan] = await sql.getAllAsync<Omit<FlightPlan, "waypoints">>(
-    "SELECT format, departure, destination, total_nm AS totalNm FROM flight_plans WHERE document_id = ?",
-    [documentId],
-  );
-  if (!plan) return null;
-  const rows = await readTuples<
-    [number, string | null, string | null, number, number, number | null]
-  >(
-    sql,
-    "position, ident, type, lat, lon, altitude_ft",
-    "waypoints WHERE plan_id = ?",
-    [documentId],
-  );
-  const waypoints = new Array<Waypoint>(rows.length);
-  for (const [position, ident, type, lat, lon, altitudeFt] of rows)
-    waypoints[position] = { ident, type, lat, lon, altitudeFt };
-  return { ...plan, waypoints };
-};
+): Promise<FlightPlan | null> =>
+  database.read(async (sql) => {
+    const [plan] = await sql.getAllAsync<Omit<FlightPlan, "waypoints">>(
+      "SELECT format, departure, destination, total_nm AS totalNm FROM flight_plans WHERE document_id = ?",
+      [documentId],
+    );
+    if (!plan) return null;
+    const rows = await readTuples<
+      [number, string | null, string | null, number, number, number | null]
+    >(
+      sql,
+      "position, ident, type, lat, lon, altitude_ft",
+      "waypoints WHERE plan_id = ?",
+      [documentId],
+    );
+    const waypoints = new Array<Waypoint>(rows.length);
+    for (const [position, ident, type, lat, lon, altitudeFt] of rows)
+      waypoints[position] = { ident, type, lat, lon, altitudeFt };
+    return { ...plan, waypoints };
+  });
 
 /** Part of the transaction that adds the plan's document. */
 const insertPlan = async (
@@ -52,12 +53,6 @@ const insertPlan = async (
     ]),
   );
 };
-
-const readPlan = (
-  database: UserDatabase,
-  documentId: string,
-): Promise<FlightPlan | null> =>
-  database.read((sql) => selectPlan(sql, documentId));
 
 const readShownPlanId = async (
   database: UserDatabase,
